@@ -1,0 +1,33 @@
+/** Short descriptions of rooms and points, shared by screens and reports. */
+import { METER_MODE_LABELS, NO_VALUE } from '@/constants/labels';
+import { formatDate } from '@/domain/dates';
+import { formatCount, formatGroupedNumber, roundNumber } from '@/domain/units/numbers';
+import { convertToDisplay, formatEntry, UNITS } from '@/domain/units/units';
+import type { MoisturePoint, Room, UnitSystem } from '@/types/records';
+
+import type { StandingCounts } from './goals';
+
+/** `Drywall · Pinless`. */
+export function describeMaterial(point: MoisturePoint): string {
+  return `${point.material} · ${METER_MODE_LABELS[point.meterMode]}`;
+}
+
+/** `Archived Aug 12`. */
+export function describeArchival(point: MoisturePoint): string {
+  return point.archivedAt ? `Archived ${formatDate(point.archivedAt, 'day')}` : 'Archived';
+}
+
+/** `14 × 12 ft (168 ft²)`; null when neither dimension is set. */
+export function describeDimensions({ lengthFt, widthFt }: Room, unitSystem: UnitSystem): string | null {
+  if (lengthFt === null && widthFt === null) return null;
+  const unit = UNITS[unitSystem].length;
+  const sides = `${formatEntry(lengthFt, unit) || NO_VALUE} × ${formatEntry(widthFt, unit) || NO_VALUE} ${unit.symbol}`;
+  if (lengthFt === null || widthFt === null) return sides;
+  const area = roundNumber(convertToDisplay(lengthFt, unit) * convertToDisplay(widthFt, unit), unit.decimals);
+  return `${sides} (${formatGroupedNumber(area)} ${unit.symbol}²)`;
+}
+
+/** `2 of 3 points at goal`. */
+export function describeStandings({ atGoal, total }: StandingCounts): string {
+  return total === 0 ? 'No active points' : `${atGoal} of ${formatCount(total, 'point')} at goal`;
+}
