@@ -1,0 +1,82 @@
+/** The editing state of one record in a visit. It lives outside React, so it survives list recycling and tab changes. */
+import { isEqual, pickBy } from 'es-toolkit';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { FieldTexts, ResolvedRow, RowRules } from '@/domain/input/row-rules';
+
+import type { AutosavedRow, Autosaver, SaveStatus } from './autosaver';
+
+export interface RowState<Values> extends ResolvedRow<Values> {
+  /** The values from before the current edit, to which a rejected field returns. */
+  baseline: Values;
+  /** The text of the field being edited, and of any rejected field. */
+  texts: FieldTexts<Values>;
+  savedValues: Values;
+  hasWriteFailed: boolean;
+}
+
+export class RowEditor<Values extends object> implements AutosavedRow {
+  readonly state: StoreApi<RowState<Values>>;
+
+  constructor(
+    storedValues: Values,
+    readonly rules: RowRules<Values>,
+    private readonly writeValues: (values: Values) => Promise<void>,
+    private readonly autosaver: Autosaver,
+  ) {
+    this.state = createStore<RowState<Values>>(() => ({
+      values: storedValues,
+      baseline: storedValues,
+      savedValues: storedValues,
+      texts: {},
+      issues: {},
+      hasWriteFailed: false,
+    }));
+  }
+
+  setText(field: keyof Values, text: string): void {
+    const { baseline, texts: previousTexts } = this.state.getState();
+    const texts = { ...previousTexts, [field]: text };
+    this.state.setState({ texts, ...this.rules.resolveTexts(baseline, texts) });
+    this.autosaver.scheduleSave(this);
+  }
+
+  /** Ends the current edit: accepted values become the baseline and are saved now. */
+  commitEdit(): void {
+    const { values, texts, issues } = this.state.getState();
+    if (Object.keys(texts).length === 0) return;
+    const rejectedTexts = pickBy(texts, (_text, field) => field in issues);
+    this.state.setState({ baseline: values, texts: rejectedTexts });
+    void this.autosaver.flushRows();
+  }
+
+  /** Replaces the values by other means than typing, and drops any typed text. */
+  replaceValues(values: Values): void {
+    this.state.setState({ values, baseline: values, texts: {}, issues: {} });
+    this.autosaver.scheduleSave(this);
+  }
+
+  getStatus(): SaveStatus {
+    const { issues, hasWriteFailed } = this.state.getState();
+    if (Object.keys(issues).length > 0) return 'rejected';
+    if (!this.hasUnsavedValues()) return 'saved';
+    return hasWriteFailed ? 'failed' : 'saving';
+  }
+
+  async saveValues(): Promise<void> {
+    if (!this.hasUnsavedValues()) return;
+    const { values } = this.state.getState();
+    try {
+      await this.writeValues(values);
+      this.state.setState({ savedValues: values, hasWriteFailed: false });
+    } catch (error) {
+      this.state.setState({ hasWriteFailed: true });
+      throw error;
+    }
+  }
+
+  private hasUnsavedValues(): boolean {
+    const { values, savedValues } = this.state.getState();
+    return !isEqual(values, savedValues);
+  }
+}

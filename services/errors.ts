@@ -1,0 +1,27 @@
+/** Errors that reach the user, and their wording. */
+
+/** An expected refusal or failure whose message is written for the user. */
+export class UserFacingError extends Error {}
+
+export const STORAGE_FULL_MESSAGE = 'Storage is full. Free some space on this device, then try again.';
+/** SQLITE_FULL reaches JavaScript only as message text. */
+export const SQLITE_FULL_TEXT = 'database or disk is full';
+
+function getRootMessage(error: unknown): string {
+  if (!isErrorLike(error)) return String(error);
+  return error.cause === undefined ? error.message : getRootMessage(error.cause);
+}
+
+/** Errors from native modules and workers are not always instances of this realm's Error. */
+function isErrorLike(value: unknown): value is Error {
+  return typeof value === 'object' && value !== null && 'message' in value;
+}
+
+/** One or two sentences that tell the user why an operation failed. */
+export function describeError(error: unknown): string {
+  if (error instanceof UserFacingError) return error.message;
+  // Outer errors quote the SQL and its parameters, so only the root cause is classified or shown.
+  const rootMessage = getRootMessage(error);
+  if (rootMessage.includes(SQLITE_FULL_TEXT)) return STORAGE_FULL_MESSAGE;
+  return `Something went wrong (${rootMessage}). Try again.`;
+}
