@@ -1,0 +1,81 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { difference } from 'es-toolkit';
+import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SCREEN_GUTTER } from '@/constants/layout';
+import { useLayout } from '@/hooks/use-layout';
+
+import { FormScrollView } from './scroll-body';
+
+interface ElementListProps {
+  /** Each needs a key that names its record, so that a recycled cell never inherits state or focus. */
+  elements: ReactElement[];
+  /** The list scrolls to the element with this key. */
+  revealedKey?: string;
+  onEndReached?: () => void;
+  hasLeftGutter?: boolean;
+}
+
+/** A virtualized list of mixed rows: only the elements near the viewport are mounted. */
+export function ElementList({
+  elements,
+  revealedKey,
+  onEndReached,
+  hasLeftGutter = true,
+}: ElementListProps): ReactNode {
+  const { bottom } = useSafeAreaInsets();
+  const listRef = useRef<FlashListRef<ReactElement>>(null);
+  const revealedIndex = elements.findIndex((element) => element.key === revealedKey);
+  useEffect(() => {
+    if (revealedIndex > 0) void listRef.current?.scrollToIndex({ index: revealedIndex });
+  }, [revealedIndex]);
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={elements}
+      renderItem={({ item }) => item}
+      keyExtractor={(element) => String(element.key)}
+      renderScrollComponent={FormScrollView}
+      onEndReached={onEndReached}
+      // Recycled cells are out of visual order, which is the order that keyboards and screen readers need.
+      maxItemsInRecyclePool={0}
+      // Rows are added at the top, where they should show and not be scrolled away.
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={{
+        paddingTop: 12,
+        paddingBottom: bottom + 6,
+        paddingLeft: hasLeftGutter ? SCREEN_GUTTER : 0,
+        paddingRight: SCREEN_GUTTER,
+      }}
+    />
+  );
+}
+
+interface SplitListProps extends Pick<ElementListProps, 'revealedKey'> {
+  /** The whole list, for a phone. */
+  elements: ReactElement[];
+  /** Those of `elements` that move to a second list on a tablet. */
+  rightElements: ReactElement[];
+}
+
+export function SplitList({ elements, rightElements, revealedKey }: SplitListProps): ReactNode {
+  const { isWide } = useLayout();
+  return (
+    <View className="flex-1 flex-row">
+      <View className="flex-1">
+        <ElementList
+          elements={isWide ? difference(elements, rightElements) : elements}
+          revealedKey={revealedKey}
+        />
+      </View>
+      {isWide && (
+        <View className="flex-1">
+          <ElementList elements={rightElements} revealedKey={revealedKey} hasLeftGutter={false} />
+        </View>
+      )}
+    </View>
+  );
+}

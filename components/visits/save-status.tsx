@@ -1,0 +1,69 @@
+/** The parts of the visit screen that show, or depend on, whether everything typed is stored. */
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { AppText } from '@/components/shared/app-text';
+import { Button } from '@/components/shared/button';
+import { LeaveGuard } from '@/components/shared/leave-guard';
+import { Notice } from '@/components/shared/notice';
+import { formatDate } from '@/domain/dates';
+import type { SaveStatus } from '@/services/autosave/autosaver';
+
+import { useOpenVisit } from './visit-context';
+
+const STATUS_LABELS: Record<SaveStatus, string> = {
+  saved: 'Saved',
+  saving: 'Saving…',
+  failed: 'Not saved',
+  rejected: 'Not saved',
+};
+
+const LEAVE_TEXT = {
+  title: 'Leave with entries not saved?',
+  message: 'The fields marked “Not saved” will go back to their last saved values.',
+  confirmLabel: 'Leave anyway',
+  cancelLabel: 'Stay',
+};
+
+export function VisitSubtitle(): ReactNode {
+  const { visit, editors } = useOpenVisit();
+  const status = useStore(editors.autosaver.status);
+  const hasProblem = status === 'failed' || status === 'rejected';
+  return (
+    <AppText variant="detail" color="onHeaderMuted">
+      {formatDate(visit.visitedAt, 'dayTime')} ·{' '}
+      <AppText
+        variant={hasProblem ? 'control' : 'detail'}
+        color={hasProblem ? 'tabIndicator' : 'onHeaderMuted'}
+      >
+        {STATUS_LABELS[status]}
+      </AppText>
+    </AppText>
+  );
+}
+
+/** Offers a retry after a failed write, and warns before the screen is left with anything unsaved. */
+export function UnsavedEntriesGuard(): ReactNode {
+  const { autosaver } = useOpenVisit().editors;
+  const status = useStore(autosaver.status);
+
+  async function canLeave(): Promise<boolean> {
+    await autosaver.flushRows();
+    return autosaver.status.getState() === 'saved';
+  }
+
+  return (
+    <>
+      {status === 'failed' && (
+        <View className="px-4 py-2">
+          <Notice
+            message="Some entries could not be stored."
+            action={<Button label="Retry" variant="plainDanger" onPress={() => void autosaver.retryRows()} />}
+          />
+        </View>
+      )}
+      <LeaveGuard isActive={status !== 'saved'} canLeave={canLeave} text={LEAVE_TEXT} />
+    </>
+  );
+}

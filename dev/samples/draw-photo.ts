@@ -1,0 +1,78 @@
+/** Draws a made-up photo of a stained wall, with enough texture to compress like a camera's picture. */
+import { once, range } from 'es-toolkit';
+
+import { getNoise } from './noise';
+
+export interface PhotoRecipe {
+  seed: number;
+  widthPx: number;
+  heightPx: number;
+}
+
+const NOISE_TILE_PX = 512;
+const PLANK_COUNT = 9;
+/** Pairs of pixel size and opacity, from sensor grain up to uneven lighting. */
+const TEXTURE_LAYERS = [
+  [1, 0.2],
+  [3, 0.24],
+  [8, 0.14],
+  [40, 0.08],
+] as const;
+
+const getNoiseTile = once(() => {
+  const tile = new OffscreenCanvas(NOISE_TILE_PX, NOISE_TILE_PX);
+  const pixels = new ImageData(NOISE_TILE_PX, NOISE_TILE_PX);
+  for (let offset = 0; offset < pixels.data.length; offset += 4) {
+    pixels.data.fill(255 * getNoise(offset), offset, offset + 3);
+    pixels.data[offset + 3] = 255;
+  }
+  getCanvasContext(tile).putImageData(pixels, 0, 0);
+  return tile;
+});
+
+export function getCanvasContext(canvas: OffscreenCanvas): OffscreenCanvasRenderingContext2D {
+  const context = canvas.getContext('2d');
+  if (!context) throw new Error('OffscreenCanvas has no 2d context');
+  return context;
+}
+
+export function drawPhoto({ seed, widthPx: width, heightPx: height }: PhotoRecipe): Promise<Blob> {
+  const canvas = new OffscreenCanvas(width, height);
+  const context = getCanvasContext(canvas);
+  const getVariation = (index: number): number => getNoise(seed * 100 + index);
+  const floorY = height * (0.58 + 0.14 * getVariation(0));
+
+  context.fillStyle = `hsl(${30 + 170 * getVariation(1)} 16% 68%)`;
+  context.fillRect(0, 0, width, floorY);
+
+  context.fillStyle = 'hsl(30 45% 30% / 0.13)';
+  for (const index of range(2, 16)) {
+    context.beginPath();
+    context.ellipse(
+      width * (0.15 + 0.7 * getVariation(index)),
+      floorY,
+      width * 0.17,
+      floorY * 0.55 * getVariation(index + 20),
+      0,
+      Math.PI,
+      0,
+    );
+    context.fill();
+  }
+
+  for (const index of range(PLANK_COUNT)) {
+    context.fillStyle = `hsl(28 42% ${30 + 16 * getVariation(index + 40)}%)`;
+    context.fillRect(0, floorY + (height - floorY) * (index / PLANK_COUNT) ** 1.4, width, height);
+  }
+  context.fillStyle = 'hsl(40 20% 86%)';
+  context.fillRect(0, floorY - height * 0.06, width, height * 0.06);
+
+  context.globalCompositeOperation = 'overlay';
+  context.fillStyle = context.createPattern(getNoiseTile(), 'repeat') ?? 'transparent';
+  for (const [pixelSize, opacity] of TEXTURE_LAYERS) {
+    context.setTransform(pixelSize, 0, 0, pixelSize, 0, 0);
+    context.globalAlpha = opacity;
+    context.fillRect(0, 0, width, height);
+  }
+  return canvas.convertToBlob({ type: 'image/jpeg', quality: 0.8 });
+}

@@ -1,0 +1,59 @@
+/** One set of calculator inputs and the condition that they describe. */
+import { useState } from 'react';
+
+import { useSettings } from '@/contexts/settings';
+import {
+  type AirField,
+  convertAirDraft,
+  createAirDraft,
+  editAirDraft,
+  evaluateAirDraft,
+} from '@/domain/calculator/air-draft';
+import type { FieldIssue } from '@/domain/input/parse-number';
+import type { AirValues } from '@/domain/log/air';
+import type { Condition } from '@/domain/psychrometrics';
+import type { InputKind } from '@/types/records';
+
+import { useFocusedField } from './use-focused-field';
+
+export interface AirInput {
+  texts: Record<AirField, string>;
+  kind: InputKind;
+  values: AirValues;
+  condition: Condition | null;
+  /** An issue is provisional only while the user is typing in a field that can resolve it. */
+  issues: Record<AirField, FieldIssue | null>;
+  setText(field: AirField, text: string): void;
+  setKind(kind: InputKind): void;
+  setFocus(field: AirField, isFocused: boolean): void;
+}
+
+export function useAirInput(initialValues: AirValues, altitudeFt: number): AirInput {
+  const { unitSystem } = useSettings();
+  const [storedDraft, setDraft] = useState(() => createAirDraft(initialValues, unitSystem, altitudeFt));
+  const [focusedField, trackFocus] = useFocusedField<AirField>();
+
+  const draft = convertAirDraft(storedDraft, storedDraft.kind, unitSystem, altitudeFt);
+  const { values, condition, issues } = evaluateAirDraft(draft, altitudeFt);
+  const isTypingDryBulb = focusedField === 'dryBulb';
+
+  return {
+    texts: draft.texts,
+    kind: draft.kind,
+    values,
+    condition,
+    issues: {
+      dryBulb: issues.dryBulb && {
+        ...issues.dryBulb,
+        isProvisional: isTypingDryBulb && issues.dryBulb.isProvisional,
+      },
+      value: issues.value && {
+        ...issues.value,
+        isProvisional: isTypingDryBulb || (focusedField === 'value' && issues.value.isProvisional),
+      },
+    },
+    setText: (field, text) => setDraft(editAirDraft(draft, field, text)),
+    setKind: (kind) => setDraft(convertAirDraft(draft, kind, unitSystem, altitudeFt)),
+    setFocus: trackFocus,
+  };
+}
