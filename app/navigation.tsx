@@ -21,6 +21,7 @@ import { PhotoScreen } from './screens/photo';
 import { PhotosScreen } from './screens/photos';
 import { RoomEditorScreen } from './screens/room-editor';
 import { SettingsScreen } from './screens/settings';
+import { TrendsScreen } from './screens/trends';
 import { VisitScreen } from './screens/visit';
 import { ZoneEditorScreen } from './screens/zone-editor';
 
@@ -61,6 +62,7 @@ export function Navigation(): ReactNode {
         <Stack.Screen name="Visit" component={VisitScreen} getId={({ params }) => params.visitId} />
         <Stack.Screen name="Photos" component={PhotosScreen} />
         <Stack.Screen name="Photo" component={PhotoScreen} />
+        <Stack.Screen name="Trends" component={TrendsScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

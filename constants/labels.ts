@@ -8,6 +8,9 @@ export const READ_ONLY_MESSAGE = 'This job is complete. Reopen it to make change
 
 /** Shown in place of a value that is blank or cannot be computed. */
 export const NO_VALUE = '—';
+/** Shown for a point or room at a visit that it did not belong to. */
+export const NOT_APPLICABLE = 'n/a';
+export const PARTIAL_MEAN_NOTE = 'A hollow marker is a mean that lacks at least one room.';
 
 export const UNIT_SYSTEM_LABELS: Record<UnitSystem, string> = { imperial: 'Imperial', metric: 'Metric' };
 

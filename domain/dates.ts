@@ -83,3 +83,11 @@ export function setWallClock(timestamp: Timestamp, date: CalendarDate, time: str
     ? createTimestamp(new Date(localTime))
     : localTime + timestamp.slice(-OFFSET_LENGTH);
 }
+
+/** `Aug 10 to Aug 14`, or one day when both fall on it. */
+export function formatDateSpan(first: Timestamp | CalendarDate, last: Timestamp | CalendarDate): string {
+  const firstText = formatDate(first, 'day');
+  return getCalendarDate(first) === getCalendarDate(last)
+    ? firstText
+    : `${firstText} to ${formatDate(last, 'day')}`;
+}

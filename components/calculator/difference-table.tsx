@@ -58,7 +58,7 @@ export function DifferenceTable({ conditionA, conditionB }: DifferenceTableProps
         const textA = formatProperty(conditionA, property, unitSystem);
         const textB = formatProperty(conditionB, property, unitSystem);
         const difference = subtractProperty(conditionB, conditionA, property, unitSystem);
-        const differenceText = difference === null ? NO_VALUE : formatSignedNumber(difference, unit.decimals);
+        const differenceText = formatSignedNumber(difference, unit.decimals);
         const spokenText = `${label}, A ${textA}, B ${textB}, B minus A ${differenceText}, ${unit.spokenName}`;
         return (
           <View

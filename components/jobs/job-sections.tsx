@@ -66,7 +66,7 @@ export function createZoneRows(log: JobLog, navigation: StackNavigation): ReactE
   );
 
   const heading = (
-    <View key="zones" className="min-h-12 flex-row flex-wrap items-center justify-between">
+    <View key="zones" className="min-h-12 flex-row flex-wrap content-center items-center justify-between">
       <AppText role="heading" variant="heading">
         Zones
       </AppText>

@@ -7,7 +7,7 @@ import { AppText } from '@/components/shared/app-text';
 import { FieldRow } from '@/components/shared/columns';
 import { FieldMessage } from '@/components/shared/field-frame';
 import { Touchable } from '@/components/shared/touchable';
-import { AIR_LOCATION_LABELS, NO_VALUE } from '@/constants/labels';
+import { AIR_LOCATION_LABELS } from '@/constants/labels';
 import { useSettings } from '@/contexts/settings';
 import { findDryBulbIssue, findSecondInputIssue } from '@/domain/input/air-issues';
 import { convertAirValues, getAirCondition, getGrainDepression } from '@/domain/log/air';
@@ -108,7 +108,7 @@ export function GrainDepressionLine({
     <View accessible className="mt-3 flex-row flex-wrap justify-between gap-x-2 border-t border-rule pt-2.5">
       <AppText color="muted">Grain depression</AppText>
       <AppText isNumeric variant="strong" color={depression === null ? 'muted' : 'text'}>
-        {`${depression === null ? NO_VALUE : formatNumber(depression, unit.decimals)} ${unit.symbol}`}
+        {`${formatNumber(depression, unit.decimals)} ${unit.symbol}`}
       </AppText>
     </View>
   );

@@ -3,7 +3,7 @@ import { METER_MODE_LABELS, NO_VALUE } from '@/constants/labels';
 import { formatDate } from '@/domain/dates';
 import { formatCount, formatGroupedNumber, roundNumber } from '@/domain/units/numbers';
 import { convertToDisplay, formatEntry, UNITS } from '@/domain/units/units';
-import type { MoisturePoint, Room, UnitSystem } from '@/types/records';
+import type { MoisturePoint, Room, UnitSystem, Visit } from '@/types/records';
 
 import type { StandingCounts } from './goals';
 
@@ -30,4 +30,9 @@ export function describeDimensions({ lengthFt, widthFt }: Room, unitSystem: Unit
 /** `2 of 3 points at goal`. */
 export function describeStandings({ atGoal, total }: StandingCounts): string {
   return total === 0 ? 'No active points' : `${atGoal} of ${formatCount(total, 'point')} at goal`;
+}
+
+/** `Visit 3 · Aug 12, 10:05 AM`. */
+export function describeVisit(visit: Visit): string {
+  return `Visit ${visit.seq} · ${formatDate(visit.visitedAt, 'dayTime')}`;
 }

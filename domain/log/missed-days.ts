@@ -1,4 +1,4 @@
-import { getCalendarDate, listCalendarDates } from '@/domain/dates';
+import { countCalendarDays, formatDateSpan, getCalendarDate, listCalendarDates } from '@/domain/dates';
 import type { CalendarDate, Visit } from '@/types/records';
 
 /** Calendar days with no visit, between the first visit and the last. */
@@ -9,4 +9,15 @@ export function listMissedDays(visits: Visit[]): CalendarDate[] {
   if (!firstDate || !lastDate) return [];
   const visitedDates = new Set(visitDates);
   return listCalendarDates(firstDate, lastDate).filter((date) => !visitedDates.has(date));
+}
+
+/** Sorted dates as runs of consecutive days: `['Aug 12', 'Aug 15 to Aug 17']`. */
+export function formatDateRuns(dates: CalendarDate[]): string[] {
+  const runs: { first: CalendarDate; last: CalendarDate }[] = [];
+  for (const date of dates) {
+    const run = runs.at(-1);
+    if (run && countCalendarDays(run.last, date) === 1) run.last = date;
+    else runs.push({ first: date, last: date });
+  }
+  return runs.map(({ first, last }) => formatDateSpan(first, last));
 }

@@ -1,5 +1,5 @@
 /** Names, units and displayed values of a computed condition's properties. */
-import { INPUT_KIND_LABELS, NO_VALUE } from '@/constants/labels';
+import { INPUT_KIND_LABELS } from '@/constants/labels';
 import type { Condition } from '@/domain/psychrometrics';
 import { getAtmosphericPressure, getMetricEnthalpy } from '@/domain/psychrometrics/equations';
 import type { UnitSystem } from '@/types/records';
@@ -53,7 +53,7 @@ export function formatProperty(
   unitSystem: UnitSystem,
 ): string {
   const value = getPropertyValue(condition, property, unitSystem);
-  return value === null ? NO_VALUE : formatNumber(value, getPropertyUnit(property, unitSystem).decimals);
+  return formatNumber(value, getPropertyUnit(property, unitSystem).decimals);
 }
 
 /** `54.5 GPP`. */

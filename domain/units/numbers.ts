@@ -1,5 +1,7 @@
 /** Rounding and formatting of plain numbers. */
 
+import { NO_VALUE } from '@/constants/labels';
+
 const MINUS_SIGN = '−';
 
 /** Rounds half away from zero, as a reader would, and never returns −0. */
@@ -10,8 +12,9 @@ export function roundNumber(value: number, decimals: number): number {
   return value < 0 && magnitude > 0 ? -magnitude : magnitude;
 }
 
-/** Fixed decimals with a typographic minus: `−3.7`. */
-export function formatNumber(value: number, decimals: number): string {
+/** Fixed decimals with a typographic minus: `−3.7`. Null is a dash. */
+export function formatNumber(value: number | null, decimals: number): string {
+  if (value === null) return NO_VALUE;
   return roundNumber(value, decimals).toFixed(decimals).replace('-', MINUS_SIGN);
 }
 
@@ -21,8 +24,8 @@ export function formatGroupedNumber(value: number): string {
 }
 
 /** `+4.5`, `−18.6`, or an unsigned `0.0`. */
-export function formatSignedNumber(value: number, decimals: number): string {
-  const sign = roundNumber(value, decimals) > 0 ? '+' : '';
+export function formatSignedNumber(value: number | null, decimals: number): string {
+  const sign = value !== null && roundNumber(value, decimals) > 0 ? '+' : '';
   return sign + formatNumber(value, decimals);
 }
 
