@@ -13,6 +13,7 @@ import type { StackParams, TabParams } from '@/types/navigation';
 import { ScreenErrorBoundary } from './screen-error-boundary';
 import { CalculatorScreen } from './screens/calculator';
 import { CompareScreen } from './screens/compare';
+import { ExportScreen } from './screens/export';
 import { JobScreen } from './screens/job';
 import { JobCalculatorScreen } from './screens/job-calculator';
 import { JobEditorScreen } from './screens/job-editor';
@@ -63,6 +64,7 @@ export function Navigation(): ReactNode {
         <Stack.Screen name="Photos" component={PhotosScreen} />
         <Stack.Screen name="Photo" component={PhotoScreen} />
         <Stack.Screen name="Trends" component={TrendsScreen} />
+        <Stack.Screen name="Export" component={ExportScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -12,6 +12,10 @@ config.watchFolders = [rootDirectory];
 // expo-sqlite's browser build loads SQLite as WebAssembly.
 config.resolver.assetExts.push('wasm');
 config.resolver.sourceExts.push('sql');
+// As in the phone's configuration.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
 config.server.enhanceMiddleware = (metroMiddleware) => (request, response, next) =>
   handlePrintRequest(request, response, () => metroMiddleware(request, response, next));
 

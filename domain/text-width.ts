@@ -11,9 +11,9 @@ const WIDTH_CLASSES_EM: [characters: string, widthEm: number][] = [
   ['abdeghnopqu?_–', 0.6],
   ['0123456789#$+−<=>^~×EFLPSTZ', 0.65],
   ['ABCDHKNRUVXY&', 0.74],
-  ['GOQw', 0.82],
+  ['GOQw✓', 0.85],
   ['Mm%', 0.95],
-  ['W@—…', 1.02],
+  ['W@—…→', 1.02],
 ];
 const WIDTHS_EM = new Map(
   WIDTH_CLASSES_EM.flatMap(([characters, widthEm]) =>

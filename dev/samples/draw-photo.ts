@@ -1,5 +1,5 @@
 /** Draws a made-up photo of a stained wall, with enough texture to compress like a camera's picture. */
-import { once, range } from 'es-toolkit';
+import { once, range, sumBy } from 'es-toolkit';
 
 import { getNoise } from './noise';
 
@@ -9,22 +9,27 @@ export interface PhotoRecipe {
   heightPx: number;
 }
 
-const NOISE_TILE_PX = 512;
+const TILE_PX = 512;
 const PLANK_COUNT = 9;
-/** Pairs of pixel size and opacity, from sensor grain up to uneven lighting. */
+/** Pairs of cell size and strength, from sensor grain up to surface texture. */
 const TEXTURE_LAYERS = [
   [1, 0.2],
   [3, 0.24],
-  [8, 0.14],
-  [40, 0.08],
+  [7, 0.12],
 ] as const;
 
-const getNoiseTile = once(() => {
-  const tile = new OffscreenCanvas(NOISE_TILE_PX, NOISE_TILE_PX);
-  const pixels = new ImageData(NOISE_TILE_PX, NOISE_TILE_PX);
-  for (let offset = 0; offset < pixels.data.length; offset += 4) {
-    pixels.data.fill(255 * getNoise(offset), offset, offset + 3);
-    pixels.data[offset + 3] = 255;
+const getTextureTile = once(() => {
+  const tile = new OffscreenCanvas(TILE_PX, TILE_PX);
+  const pixels = new ImageData(TILE_PX, TILE_PX);
+  for (let index = 0; index < TILE_PX ** 2; index++) {
+    const [x, y] = [index % TILE_PX, Math.floor(index / TILE_PX)];
+    const shade = sumBy(
+      TEXTURE_LAYERS,
+      ([size, strength]) =>
+        strength * (getNoise(Math.floor(x / size) * 7919 + Math.floor(y / size) * size) - 0.5),
+    );
+    pixels.data.fill(shade > 0 ? 255 : 0, index * 4, index * 4 + 3);
+    pixels.data[index * 4 + 3] = 255 * Math.abs(shade);
   }
   getCanvasContext(tile).putImageData(pixels, 0, 0);
   return tile;
@@ -67,12 +72,8 @@ export function drawPhoto({ seed, widthPx: width, heightPx: height }: PhotoRecip
   context.fillStyle = 'hsl(40 20% 86%)';
   context.fillRect(0, floorY - height * 0.06, width, height * 0.06);
 
-  context.globalCompositeOperation = 'overlay';
-  context.fillStyle = context.createPattern(getNoiseTile(), 'repeat') ?? 'transparent';
-  for (const [pixelSize, opacity] of TEXTURE_LAYERS) {
-    context.setTransform(pixelSize, 0, 0, pixelSize, 0, 0);
-    context.globalAlpha = opacity;
-    context.fillRect(0, 0, width, height);
+  for (const x of range(0, width, TILE_PX)) {
+    for (const y of range(0, height, TILE_PX)) context.drawImage(getTextureTile(), x, y);
   }
   return canvas.convertToBlob({ type: 'image/jpeg', quality: 0.8 });
 }

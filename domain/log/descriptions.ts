@@ -6,6 +6,7 @@ import { convertToDisplay, formatEntry, UNITS } from '@/domain/units/units';
 import type { MoisturePoint, Room, UnitSystem, Visit } from '@/types/records';
 
 import type { StandingCounts } from './goals';
+import type { JobLog } from './job-log';
 
 /** `Drywall · Pinless`. */
 export function describeMaterial(point: MoisturePoint): string {
@@ -35,4 +36,8 @@ export function describeStandings({ atGoal, total }: StandingCounts): string {
 /** `Visit 3 · Aug 12, 10:05 AM`. */
 export function describeVisit(visit: Visit): string {
   return `Visit ${visit.seq} · ${formatDate(visit.visitedAt, 'dayTime')}`;
+}
+
+export function getZoneName(log: JobLog, room: Room): string {
+  return log.zones.find((zone) => zone.id === room.zoneId)?.name ?? '';
 }

@@ -1,4 +1,5 @@
 /** File, image, print and share interfaces, implemented in `device/`. */
+import type { PaperSize } from '@/domain/report/pdf/page-format';
 
 export const PHOTO_DIRECTORY = 'photos';
 
@@ -33,11 +34,6 @@ export interface ImageEncoder {
   encodeToBase64(sourceUri: string, options: JpegOptions): Promise<string>;
   /** Deletes a temporary file that the picker or `encodeToFile` created. */
   deleteTemporaryFile(uri: string): void;
-}
-
-export interface PaperSize {
-  widthPt: number;
-  heightPt: number;
 }
 
 export interface Printer {
