@@ -20,6 +20,7 @@ const TRANSFORMED_PACKAGES = [
 
 const sharedConfig = {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
 };
 
@@ -29,12 +30,20 @@ module.exports = {
     {
       ...sharedConfig,
       displayName: 'node',
+      transform: { '\\.(m?js|tsx?)$': 'babel-jest' },
+      setupFiles: ['<rootDir>/test/support/seed-properties.ts'],
       testMatch: ['<rootDir>/__tests__/**/*.test.ts'],
     },
     ...['ios', 'android'].map((platform) => ({
       ...sharedConfig,
       displayName: platform,
       preset: `jest-expo/${platform}`,
+      setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/support/native-mocks.ts'],
+      moduleNameMapper: {
+        ...sharedConfig.moduleNameMapper,
+        '^react-native-gesture-handler/ReanimatedSwipeable$':
+          'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+      },
       testMatch: ['<rootDir>/__tests__/**/*.test.tsx'],
     })),
   ],

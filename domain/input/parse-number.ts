@@ -1,4 +1,5 @@
 /** The one parser for numbers that people type. */
+import { round } from 'es-toolkit';
 
 export interface FieldIssue {
   message: string;
@@ -39,7 +40,8 @@ export function parseNumber(text: string, options: ParseOptions = {}): ParsedNum
 
   const singleSeparator = SINGLE_GROUP.exec(digits)?.[1];
   if (singleSeparator === (options.expectsThousands ? '.' : ',')) {
-    const asDecimal = Number(digits.replace(',', '.'));
+    // Three decimals would be just as unclear where thousands are expected.
+    const asDecimal = round(Number(digits.replace(',', '.')), options.expectsThousands ? 1 : 3);
     return rejectNumber(`${digits} is unclear: type ${digits.replace(singleSeparator, '')} or ${asDecimal}`);
   }
 

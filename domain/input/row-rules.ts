@@ -16,6 +16,8 @@ export interface ResolvedRow<Values> {
 }
 
 export interface RowRules<Values> {
+  /** True for prose, whose last valid state is worth keeping. A number's is not: 45 is no part of 450. */
+  keepsLastValidText?: boolean;
   formatField(values: Values, field: keyof Values): string;
   /** Applies the edited fields' `texts` to `baseline`, the values from before the edit. */
   resolveTexts(baseline: Values, texts: FieldTexts<Values>): ResolvedRow<Values>;
@@ -64,10 +66,13 @@ const VISIT_DETAIL_SCHEMAS = {
   notes: createOptionalTextSchema(MAX_NOTES_LENGTH),
 };
 
-export const visitDetailRules: RowRules<VisitDetailValues> = createIndependentRules(
-  (text, field: keyof VisitDetailValues) => {
-    const { data = null, error } = VISIT_DETAIL_SCHEMAS[field].safeParse(text);
-    const message = error?.issues[0]?.message;
-    return { value: data, issue: message ? { message, isProvisional: false } : null };
-  },
-);
+const parseVisitDetail: FieldParser<keyof VisitDetailValues, string | null> = (text, field) => {
+  const { data = null, error } = VISIT_DETAIL_SCHEMAS[field].safeParse(text);
+  const message = error?.issues[0]?.message;
+  return { value: data, issue: message ? { message, isProvisional: false } : null };
+};
+
+export const visitDetailRules: RowRules<VisitDetailValues> = {
+  ...createIndependentRules(parseVisitDetail),
+  keepsLastValidText: true,
+};

@@ -35,8 +35,9 @@ export class RowEditor<Values extends object> implements AutosavedRow {
   }
 
   setText(field: keyof Values, text: string): void {
-    const { baseline, texts: previousTexts } = this.state.getState();
-    const texts = { ...previousTexts, [field]: text };
+    const state = this.state.getState();
+    const baseline = this.rules.keepsLastValidText ? state.values : state.baseline;
+    const texts = { ...state.texts, [field]: text };
     this.state.setState({ texts, ...this.rules.resolveTexts(baseline, texts) });
     this.autosaver.scheduleSave(this);
   }
