@@ -3,6 +3,8 @@
 import { App } from '@/app/app';
 import { createId, playSelectionHaptic } from '@/device/system';
 import type { PlatformAdapters } from '@/services/ports/platform';
+import './covered-screens.css';
+
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 

@@ -23,6 +23,11 @@ jest.mock('expo-sqlite', () => ({ openDatabaseAsync: jest.fn() }));
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-image-picker');
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: () => null,
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
 jest.mock('expo-image-manipulator', () => ({
   SaveFormat: { JPEG: 'jpeg' },
   ImageManipulator: { manipulate: jest.fn() },
@@ -84,14 +89,13 @@ test('a full database is reported as full storage, not as a failed finalize', as
 });
 
 test('the system’s date picker changes a visit’s date', async () => {
-  const openDialog = jest
-    .spyOn(DateTimePickerAndroid, 'open')
-    .mockImplementation(({ onValueChange }) => onValueChange({}, new Date(2026, 7, 14)));
+  DateTimePickerAndroid.open.mockImplementation(({ onValueChange }) =>
+    onValueChange({}, new Date(2026, 7, 14)),
+  );
   await pressControls('Visit 2');
   if (Platform.OS === 'android') await pressControls('Date');
   else fireEvent(screen.UNSAFE_getAllByType(DateTimePicker)[0], 'valueChange', {}, new Date(2026, 7, 14));
   await flushAsyncWork();
-  openDialog.mockRestore();
   expect(connection.dumpTables().visits[1].visited_at).toBe('2026-08-14T10:05:00.000-05:00');
 });
 

@@ -40,7 +40,7 @@ export function CompareSideCard({ side, focusChain, keyboardNote }: CompareSideC
   return (
     <Card className="px-2.5 pb-2.5 pt-0.5">
       <Dropdown
-        label={`${locationLabel}, air ${letter}`}
+        label={`${letter}, ${locationLabel}`}
         sheetTitle={`Label for ${letter}`}
         options={LOCATION_OPTIONS}
         value={location}

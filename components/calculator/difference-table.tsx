@@ -36,8 +36,8 @@ interface DifferenceTableProps {
 export function DifferenceTable({ conditionA, conditionB }: DifferenceTableProps): ReactNode {
   const { unitSystem } = useSettings();
   const { isLargeText } = useLayout();
-  const valueClassName = clsx('text-right', isLargeText ? 'grow' : 'w-14');
-  const differenceClassName = clsx('text-right', isLargeText ? 'grow' : 'w-17');
+  const valueClassName = clsx('text-right', isLargeText ? 'grow' : 'w-[17%] min-w-14');
+  const differenceClassName = clsx('text-right', isLargeText ? 'grow' : 'w-[21%] min-w-17');
 
   return (
     <View>

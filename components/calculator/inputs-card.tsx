@@ -9,6 +9,7 @@ import { FieldMessage } from '@/components/shared/field-frame';
 import { INPUT_KIND_SHORT_LABELS } from '@/constants/labels';
 import type { AirInput } from '@/hooks/use-air-input';
 import { useFocusChain } from '@/hooks/use-focus-chain';
+import { useLayout } from '@/hooks/use-layout';
 import { INPUT_KINDS } from '@/types/records';
 
 import { DryBulbField, SecondInputField } from './air-fields';
@@ -16,9 +17,14 @@ import { bindAirField, getFirstIssue } from './bind-air-field';
 
 const FOCUS_ORDER = ['dryBulb', 'value'];
 const KIND_OPTIONS = createOptions(INPUT_KINDS, INPUT_KIND_SHORT_LABELS);
+const NARROW_KIND_OPTIONS = createOptions(INPUT_KINDS, {
+  ...INPUT_KIND_SHORT_LABELS,
+  humRatio: 'Hum. ratio',
+});
 
 export function InputsCard({ input, keyboardNote }: { input: AirInput; keyboardNote?: string }): ReactNode {
   const sharedProps = { focusChain: useFocusChain(FOCUS_ORDER), keyboardNote };
+  const { isNarrow } = useLayout();
   const issue = getFirstIssue(input);
   return (
     <Card>
@@ -39,7 +45,12 @@ export function InputsCard({ input, keyboardNote }: { input: AirInput; keyboardN
           className={clsx(!input.issues.dryBulb && 'text-right')}
         />
       </View>
-      <ChoiceGroup label="Second input" options={KIND_OPTIONS} value={input.kind} onChange={input.setKind} />
+      <ChoiceGroup
+        label="Second input"
+        options={isNarrow ? NARROW_KIND_OPTIONS : KIND_OPTIONS}
+        value={input.kind}
+        onChange={input.setKind}
+      />
     </Card>
   );
 }

@@ -77,11 +77,12 @@ function ResultTile({ property, condition, isHeadline, className, onPress }: Res
   const unit = getPropertyUnit(property, unitSystem);
   const valueText = formatProperty(condition, property, unitSystem);
   const hasValue = valueText !== NO_VALUE;
+  const headlineVariant = useLayout().isLargeText ? 'title' : 'display';
   const valueColor = isHeadline ? 'action' : 'text';
   return (
     <Touchable
-      aria-label={`${label}, ${hasValue ? `${valueText} ${unit.spokenName}` : 'no value'}`}
-      accessibilityHint="Explains this value"
+      aria-label={hasValue ? `${label}, ${valueText} ${unit.symbol}` : `${label}, ${unit.symbol}, no value`}
+      accessibilityHint={`In ${unit.spokenName}. Explains this value`}
       onPress={() => onPress(property)}
       className={clsx('max-w-full justify-center', className)}
     >
@@ -89,7 +90,11 @@ function ResultTile({ property, condition, isHeadline, className, onPress }: Res
         {label}
       </AppText>
       <View className="flex-row flex-wrap items-baseline gap-x-1">
-        <AppText isNumeric variant={isHeadline ? 'display' : 'value'} color={hasValue ? valueColor : 'muted'}>
+        <AppText
+          isNumeric
+          variant={isHeadline ? headlineVariant : 'value'}
+          color={hasValue ? valueColor : 'muted'}
+        >
           {valueText}
         </AppText>
         <AppText variant="label" color="muted">

@@ -71,7 +71,7 @@ export function JobCard({ job, onOpen, onDelete }: JobCardProps): ReactNode {
           statusLabel,
           `loss date ${lossDate}`,
           `last visit ${lastVisit}`,
-          `${atGoal} of ${total} points at goal`,
+          `points at goal ${atGoal} of ${total}`,
         ]).join(', ')}
         accessibilityActions={ACCESSIBILITY_ACTIONS}
         onAccessibilityAction={onDelete}

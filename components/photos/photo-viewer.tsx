@@ -54,7 +54,12 @@ export function PhotoViewer({ log, photo, onClose }: PhotoViewerProps): ReactNod
   return (
     <Screen title="Photo" subtitle={log.job.name} onBack={onClose} headerActions={headerActions}>
       <ScrollBody>
-        <View className="min-h-24 overflow-hidden rounded-lg bg-card" style={{ height: imageHeight }}>
+        {/* Focusable, so that a keyboard can scroll a screen that has no other control. */}
+        <View
+          tabIndex={0}
+          className="min-h-24 overflow-hidden rounded-lg bg-card"
+          style={{ height: imageHeight }}
+        >
           <StoredImage photo={photo} contentFit="contain" />
         </View>
         <Card className="gap-2.5">

@@ -48,7 +48,7 @@ export function AppText({
 }: AppTextProps): ReactNode {
   return (
     <Text
-      className={clsx(VARIANT_CLASSES[variant], COLOR_CLASSES[color], className)}
+      className={clsx('min-w-0', VARIANT_CLASSES[variant], COLOR_CLASSES[color], className)}
       style={isNumeric ? TABULAR_FIGURES : undefined}
       {...textProps}
     />

@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { difference } from 'es-toolkit';
-import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -27,20 +27,21 @@ export function ElementList({
 }: ElementListProps): ReactNode {
   const { bottom } = useSafeAreaInsets();
   const listRef = useRef<FlashListRef<ReactElement>>(null);
+  const [isLoaded, setIsLoaded] = useState(false);
   const revealedIndex = elements.findIndex((element) => element.key === revealedKey);
   useEffect(() => {
-    if (revealedIndex > 0) void listRef.current?.scrollToIndex({ index: revealedIndex });
-  }, [revealedIndex]);
+    if (isLoaded && revealedIndex > 0) void listRef.current?.scrollToIndex({ index: revealedIndex });
+  }, [isLoaded, revealedIndex]);
 
   return (
     <FlashList
       ref={listRef}
       data={elements}
       renderItem={({ item }) => item}
-      keyExtractor={(element) => String(element.key)}
+      onLoad={() => setIsLoaded(true)}
       renderScrollComponent={FormScrollView}
       onEndReached={onEndReached}
-      // Recycled cells are out of visual order, which is the order that keyboards and screen readers need.
+      // Cells that are recycled, or keyed by record, end up out of the visual order that focus follows.
       maxItemsInRecyclePool={0}
       // Rows are added at the top, where they should show and not be scrolled away.
       maintainVisibleContentPosition={{ disabled: true }}

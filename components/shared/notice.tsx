@@ -26,7 +26,7 @@ export function Notice({ message, tone = 'danger', icon = TriangleAlert, action 
       )}
     >
       <Icon glyph={icon} color={tone} />
-      <AppText variant="control" color={tone} className="shrink grow basis-36 py-3">
+      <AppText variant="control" color={tone} className="shrink grow basis-24 py-3">
         {message}
       </AppText>
       {action}

@@ -100,16 +100,18 @@ export function NumberField(props: NumberFieldProps): ReactNode {
           </View>
         </View>
         {hasSignButton && (
-          <Touchable
-            aria-label={`Plus or minus, ${name}`}
-            onPress={handleSignPress}
-            className="min-w-12 items-center justify-between pb-2 pt-1"
-          >
-            <View className="rounded-sm bg-action-soft px-2.5 py-1">
-              <Icon glyph={Diff} color="action" size={15} />
-            </View>
+          <View className="min-w-12 items-center justify-end pb-2">
             {unitText}
-          </Touchable>
+            <Touchable
+              aria-label={`Plus or minus, ${name}`}
+              onPress={handleSignPress}
+              className="absolute inset-0 items-center pt-1"
+            >
+              <View className="rounded-sm bg-action-soft px-2.5 py-1">
+                <Icon glyph={Diff} color="action" size={15} />
+              </View>
+            </Touchable>
+          </View>
         )}
       </FieldFrame>
       <FieldMessage message={error} />

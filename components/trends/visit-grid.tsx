@@ -35,7 +35,7 @@ export interface GridRow {
 
 /** Rows by visits. The labels stay fixed while the visits scroll, starting at the latest. */
 export function VisitGrid({ visits, rows }: { visits: Visit[]; rows: GridRow[] }): ReactNode {
-  const { fontScale } = useLayout();
+  const { fontScale, isLargeText } = useLayout();
   const scrollRef = useRef<ScrollView>(null);
   // Both halves need the same fixed row height to stay aligned.
   const rowStyle = { height: ROW_HEIGHT * fontScale };
@@ -48,7 +48,7 @@ export function VisitGrid({ visits, rows }: { visits: Visit[]; rows: GridRow[] }
 
   return (
     <View className="flex-row">
-      <View className="w-[36%] max-w-52 border-r border-rule">
+      <View className={clsx('max-w-64 border-r border-rule', isLargeText ? 'w-1/2' : 'w-[36%]')}>
         <View aria-hidden className="flex-row items-center gap-1" style={rowStyle}>
           <AppText variant="label" color="muted" className="shrink">
             {formatCount(visits.length, 'visit')}

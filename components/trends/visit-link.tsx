@@ -34,7 +34,7 @@ export function VisitLink({ visit, roomId, valueText }: VisitLinkProps): ReactNo
         {label}
       </AppText>
       <Icon glyph={ChevronRight} color="action" size={16} />
-      <AppText isNumeric variant="heading" className="grow text-right">
+      <AppText isNumeric variant="heading" className="shrink-0 grow text-right">
         {valueText}
       </AppText>
     </Touchable>

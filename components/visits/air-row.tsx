@@ -14,7 +14,7 @@ import { convertAirValues, getAirCondition, getGrainDepression } from '@/domain/
 import type { Condition } from '@/domain/psychrometrics';
 import { formatPropertyWithUnit } from '@/domain/units/air-properties';
 import { formatNumber } from '@/domain/units/numbers';
-import { spellOutUnits, UNITS } from '@/domain/units/units';
+import { UNITS } from '@/domain/units/units';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useRowEditor } from '@/hooks/use-row-editor';
 import type { StackNavigation } from '@/types/navigation';
@@ -33,13 +33,12 @@ export function AirRow({ reading }: { reading: AirReading }): ReactNode {
   const condition = useTypedCondition(reading);
 
   const label = AIR_LOCATION_LABELS[reading.location];
+  const moistureSymbol = UNITS[unitSystem].humidityRatio.symbol;
   const resultText = formatPropertyWithUnit(condition, 'humidityRatio', unitSystem);
   const error = getFieldError('dryBulbF') ?? getFieldError('inputValue');
   const rangeIssue =
     findDryBulbIssue(values.dryBulbF, unitSystem) ?? findSecondInputIssue(values, altitudeFt, unitSystem);
-  const rangeHint =
-    rangeIssue &&
-    `${rangeIssue.message} to work out ${UNITS[unitSystem].humidityRatio.symbol}. The reading is kept.`;
+  const rangeHint = rangeIssue && `${rangeIssue.message} to work out ${moistureSymbol}. The reading is kept.`;
   useAnnouncement(error ?? rangeHint ?? (condition && resultText));
 
   const sharedProps = { labelSuffix: label, focusChain, readOnly, keyboardNote: `${label}: ${resultText}` };
@@ -60,7 +59,7 @@ export function AirRow({ reading }: { reading: AirReading }): ReactNode {
           />
         )}
         <Touchable
-          aria-label={`${condition ? spellOutUnits(resultText) : 'No result'}, ${label}, open in calculator`}
+          aria-label={`${condition ? resultText : `No ${moistureSymbol}`}, ${label}, open in calculator`}
           onPress={() => navigation.navigate('JobCalculator', { air: values, altitudeFt })}
           className="min-w-20 items-end justify-center"
         >

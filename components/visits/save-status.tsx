@@ -8,6 +8,7 @@ import { Button } from '@/components/shared/button';
 import { LeaveGuard } from '@/components/shared/leave-guard';
 import { Notice } from '@/components/shared/notice';
 import { formatDate } from '@/domain/dates';
+import { useLayout } from '@/hooks/use-layout';
 import type { SaveStatus } from '@/services/autosave/autosaver';
 
 import { useOpenVisit } from './visit-context';
@@ -28,11 +29,12 @@ const LEAVE_TEXT = {
 
 export function VisitSubtitle(): ReactNode {
   const { visit, editors } = useOpenVisit();
+  const { isLargeText, isNarrow } = useLayout();
   const status = useStore(editors.autosaver.status);
   const hasProblem = status === 'failed' || status === 'rejected';
   return (
     <AppText variant="detail" color="onHeaderMuted">
-      {formatDate(visit.visitedAt, 'dayTime')} ·{' '}
+      {!isLargeText && `${formatDate(visit.visitedAt, isNarrow ? 'day' : 'dayTime')} · `}
       <AppText
         variant={hasProblem ? 'control' : 'detail'}
         color={hasProblem ? 'tabIndicator' : 'onHeaderMuted'}
@@ -58,7 +60,7 @@ export function UnsavedEntriesGuard(): ReactNode {
       {status === 'failed' && (
         <View className="px-4 py-2">
           <Notice
-            message="Some entries could not be stored."
+            message="Saving failed."
             action={<Button label="Retry" variant="plainDanger" onPress={() => void autosaver.retryRows()} />}
           />
         </View>

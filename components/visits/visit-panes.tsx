@@ -1,12 +1,14 @@
 /** The content of the Site tab and of a room's tab. */
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
 
 import { PointSheet } from '@/components/rooms/point-sheet';
 import { AppText } from '@/components/shared/app-text';
 import { Button } from '@/components/shared/button';
 import { CardSegment } from '@/components/shared/card';
 import { SplitList } from '@/components/shared/element-list';
+import { ReadOnlyNotice } from '@/components/shared/read-only-notice';
 import type { VisitRoom } from '@/domain/log/visit-layout';
 import type { AirReading } from '@/types/records';
 
@@ -22,7 +24,11 @@ export function SitePane({ siteAir }: { siteAir: AirReading[] }): ReactNode {
   const rightElements = [<VisitDetailsCard key="details" />, <VisitPhotosCard key="photos" roomId={null} />];
   return (
     <SplitList
-      elements={[<AtmosphericCard key="air" readings={siteAir} />, ...rightElements]}
+      elements={[
+        <ReadOnlyRow key="notice" />,
+        <AtmosphericCard key="air" readings={siteAir} />,
+        ...rightElements,
+      ]}
       rightElements={rightElements}
     />
   );
@@ -62,6 +68,7 @@ export function RoomPane({ visitRoom, revealedRecordId }: RoomPaneProps): ReactN
     </CardSegment>,
   ];
   const elements = [
+    <ReadOnlyRow key="notice" />,
     <AtmosphericCard key="air" readings={[affected, outlet]}>
       <GrainDepressionLine affected={affected} outlet={outlet} />
     </AtmosphericCard>,
@@ -77,5 +84,15 @@ export function RoomPane({ visitRoom, revealedRecordId }: RoomPaneProps): ReactN
         <PointSheet log={log} roomId={room.id} visitId={visit.id} onClose={() => setIsAddingPoint(false)} />
       )}
     </>
+  );
+}
+
+function ReadOnlyRow(): ReactNode {
+  return (
+    useOpenVisit().readOnly && (
+      <View className="pb-2.5">
+        <ReadOnlyNotice />
+      </View>
+    )
   );
 }

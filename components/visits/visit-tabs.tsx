@@ -18,7 +18,7 @@ export function VisitTabs({ layout, selectedRoomId, onSelect }: VisitTabsProps):
     key: room?.id ?? null,
     label: room?.name ?? 'Site',
     suffix: filledCount === rowCount ? '✓' : `${filledCount}/${rowCount}`,
-    spokenSuffix: `${filledCount} of ${rowCount} filled in`,
+    spokenSuffix: `${filledCount}/${rowCount} filled in`,
   }));
   return <HeaderTabs tabs={tabs} selectedKey={selectedRoomId} onSelect={onSelect} />;
 }

@@ -1,12 +1,10 @@
 import Camera from 'lucide-react-native/icons/camera';
 import { type ReactNode, useCallback, useMemo, useState } from 'react';
-import { View } from 'react-native';
 
 import { NewPhotoSheet } from '@/components/photos/new-photo-sheet';
 import { ActionBar } from '@/components/shared/action-bar';
 import { Button } from '@/components/shared/button';
 import { DeleteButton } from '@/components/shared/delete-button';
-import { ReadOnlyNotice } from '@/components/shared/read-only-notice';
 import { Screen } from '@/components/shared/screen';
 import { useServices } from '@/contexts/services';
 import type { JobLog } from '@/domain/log/job-log';
@@ -70,11 +68,6 @@ export function VisitView({ log, visit, roomId, onSelectRoom, onClose }: VisitVi
         headerActions={!readOnly && <DeleteVisitButton visit={visit} onDeleted={onClose} />}
         headerFooter={<VisitTabs layout={layout} selectedRoomId={selectedRoomId} onSelect={onSelectRoom} />}
       >
-        {readOnly && (
-          <View className="px-4 pt-3">
-            <ReadOnlyNotice />
-          </View>
-        )}
         {visitRoom ? (
           <RoomPane key={visitRoom.room.id} visitRoom={visitRoom} revealedRecordId={revealedRecordId} />
         ) : (
@@ -88,7 +81,7 @@ export function VisitView({ log, visit, roomId, onSelectRoom, onClose }: VisitVi
           <Button
             label={nextRoom ? `Next: ${nextRoom.name}` : 'Finish visit'}
             onPress={nextRoom ? () => onSelectRoom(nextRoom.id) : onClose}
-            isSingleLine
+            isSingleLine={nextRoom !== undefined}
             className="flex-1"
           />
         </ActionBar>
