@@ -1,5 +1,5 @@
 /** One set of calculator inputs and the condition that they describe. */
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 
 import { useSettings } from '@/contexts/settings';
 import {
@@ -36,6 +36,10 @@ export function useAirInput(initialValues: AirValues, altitudeFt: number): AirIn
   const draft = convertAirDraft(storedDraft, storedDraft.kind, unitSystem, altitudeFt);
   const { values, condition, issues } = evaluateAirDraft(draft, altitudeFt);
   const isTypingDryBulb = focusedField === 'dryBulb';
+  const setKind = useCallback(
+    (kind: InputKind) => setDraft((current) => convertAirDraft(current, kind, unitSystem, altitudeFt)),
+    [unitSystem, altitudeFt],
+  );
 
   return {
     texts: draft.texts,
@@ -53,7 +57,7 @@ export function useAirInput(initialValues: AirValues, altitudeFt: number): AirIn
       },
     },
     setText: (field, text) => setDraft(editAirDraft(draft, field, text)),
-    setKind: (kind) => setDraft(convertAirDraft(draft, kind, unitSystem, altitudeFt)),
+    setKind,
     setFocus: trackFocus,
   };
 }

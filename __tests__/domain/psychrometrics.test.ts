@@ -2,10 +2,9 @@ import { range } from 'es-toolkit';
 import * as fc from 'fast-check';
 import psychrolib from 'psychrolib';
 
+import { getSecondInputValue } from '@/domain/log/air';
 import { compute } from '@/domain/psychrometrics';
-import { getLogSaturationPressure, getSaturationPressure } from '@/domain/psychrometrics/equations';
-import { getSecondInputValue } from '@/domain/psychrometrics/second-input';
-import { estimateDewPoint } from '@/domain/psychrometrics/solvers';
+import { getSaturationPressure, estimateDewPoint } from '@/domain/psychrometrics/engine';
 import { INPUT_KINDS } from '@/types/records';
 
 function expectWithin(actual, expected, tolerance) {
@@ -93,7 +92,7 @@ test('a wet bulb that is too low reports the lowest possible one', () => {
 
 test('Magnus is within 1 % of Hyland–Wexler from 32 to 150 °F', () => {
   for (const temperatureF of range(32, 151)) {
-    const magnusF = estimateDewPoint(getLogSaturationPressure(temperatureF));
+    const magnusF = estimateDewPoint(Math.log(getSaturationPressure(temperatureF)));
     expectWithin(getSaturationPressure(temperatureF) / getSaturationPressure(magnusF), 1, 0.01);
   }
 });

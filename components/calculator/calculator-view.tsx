@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Columns2 from 'lucide-react-native/icons/columns-2';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, type Ref, useImperativeHandle, useRef, useState } from 'react';
 
 import { Button } from '@/components/shared/button';
 import { Columns } from '@/components/shared/columns';
@@ -32,7 +32,6 @@ interface CalculatorViewProps {
 
 export function CalculatorView({ initialAir, defaultAltitudeFt, onBack }: CalculatorViewProps): ReactNode {
   const navigation = useNavigation<StackNavigation>();
-  const { unitSystem } = useSettings();
   const { isLargeText, isNarrow } = useLayout();
   const [altitudeFt, setAltitudeFt] = useState(defaultAltitudeFt);
   const [appliedDefaultFt, setAppliedDefaultFt] = useState(defaultAltitudeFt);
@@ -42,21 +41,12 @@ export function CalculatorView({ initialAir, defaultAltitudeFt, onBack }: Calcul
     setAltitudeFt(defaultAltitudeFt);
   }
 
-  const input = useAirInput(initialAir, altitudeFt);
-  const { condition } = input;
-  const headline = condition ? formatPropertyWithUnit(condition, 'humidityRatio', unitSystem) : undefined;
-  useAnnouncement(headline ?? getFirstIssue(input)?.message ?? null);
-
-  function openCompare(): void {
-    const convertedAir = convertAirValues(input.values, input.kind, altitudeFt);
-    // Air with no vapor has no dew point, so it keeps the input that it was typed with.
-    navigation.navigate('Compare', {
-      air: condition && convertedAir.inputValue === null ? input.values : convertedAir,
-      altitudeFt,
-    });
-  }
-
-  const compareProps = { label: 'Compare', icon: Columns2, onPress: openCompare };
+  const currentAirRef = useRef<AirValues>(null);
+  const compareProps = {
+    label: 'Compare',
+    icon: Columns2,
+    onPress: () => navigation.navigate('Compare', { air: currentAirRef.current ?? initialAir, altitudeFt }),
+  };
   return (
     <Screen
       title="Calculator"
@@ -71,27 +61,50 @@ export function CalculatorView({ initialAir, defaultAltitudeFt, onBack }: Calcul
       }
     >
       <ScrollBody>
-        <Columns
-          left={
-            <>
-              <InputsCard input={input} keyboardNote={headline} />
-              <ResultsCard condition={condition} />
-            </>
-          }
-          right={
-            <>
-              <PsychrometricCard
-                conditions={condition ? [condition] : []}
-                altitudeFt={altitudeFt}
-                buildMarkers={(chart) =>
-                  condition ? buildConditionShapes(chart, condition, unitSystem) : []
-                }
-              />
-              <SurfaceCard condition={condition} />
-            </>
-          }
-        />
+        <CalculatorCards initialAir={initialAir} altitudeFt={altitudeFt} currentAirRef={currentAirRef} />
       </ScrollBody>
     </Screen>
+  );
+}
+
+interface CalculatorCardsProps {
+  initialAir: AirValues;
+  altitudeFt: number;
+  currentAirRef: Ref<AirValues>;
+}
+
+/** Holds the typed text, so that a keystroke does not re-render the header or the scroll view. */
+function CalculatorCards({ initialAir, altitudeFt, currentAirRef }: CalculatorCardsProps): ReactNode {
+  const { unitSystem } = useSettings();
+  const input = useAirInput(initialAir, altitudeFt);
+  const { condition } = input;
+  const headline = condition ? formatPropertyWithUnit(condition, 'humidityRatio', unitSystem) : undefined;
+  useAnnouncement(headline ?? getFirstIssue(input)?.message ?? null);
+
+  useImperativeHandle(currentAirRef, () => {
+    const convertedAir = convertAirValues(input.values, input.kind, altitudeFt);
+    // Air with no vapor has no dew point, so it keeps the input that it was typed with.
+    return condition && convertedAir.inputValue === null ? input.values : convertedAir;
+  });
+
+  return (
+    <Columns
+      left={
+        <>
+          <InputsCard input={input} keyboardNote={headline} />
+          <ResultsCard condition={condition} />
+        </>
+      }
+      right={
+        <>
+          <PsychrometricCard
+            conditions={condition ? [condition] : []}
+            altitudeFt={altitudeFt}
+            buildMarkers={(chart) => (condition ? buildConditionShapes(chart, condition, unitSystem) : [])}
+          />
+          <SurfaceCard condition={condition} />
+        </>
+      }
+    />
   );
 }

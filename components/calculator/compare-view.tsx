@@ -34,18 +34,8 @@ interface CompareViewProps {
 }
 
 export function CompareView({ initialAir, initialAltitudeFt, onBack }: CompareViewProps): ReactNode {
-  const { unitSystem } = useSettings();
-  const focusChain = useFocusChain(FOCUS_ORDER);
   const [altitudeFt, setAltitudeFt] = useState(initialAltitudeFt);
   const [isSwapped, setIsSwapped] = useState(false);
-  const firstSide = useSideState(initialAir, altitudeFt);
-  const secondSide = useSideState(BLANK_AIR_VALUES, altitudeFt);
-  const sideA: CompareSide = { letter: 'A', ...(isSwapped ? secondSide : firstSide) };
-  const sideB: CompareSide = { letter: 'B', ...(isSwapped ? firstSide : secondSide) };
-
-  const sentence = describeComparison(sideA, sideB, unitSystem);
-  useAnnouncement(sentence ?? (getFirstIssue(sideA.input) ?? getFirstIssue(sideB.input))?.message ?? null);
-
   return (
     <Screen
       title="Compare"
@@ -56,38 +46,62 @@ export function CompareView({ initialAir, initialAltitudeFt, onBack }: CompareVi
       }
     >
       <ScrollBody>
-        <FieldRow>
-          <CompareSideCard side={sideA} focusChain={focusChain} keyboardNote={sentence ?? undefined} />
-          <CompareSideCard side={sideB} focusChain={focusChain} keyboardNote={sentence ?? undefined} />
-        </FieldRow>
-        {/* The line is reserved, so that a message moves nothing. */}
-        <View className="-my-2.5 min-h-5">
-          <CompareSideMessage side={sideA} />
-          <CompareSideMessage side={sideB} />
-        </View>
-        <Columns
-          left={
-            <Card>
-              <AppText
-                variant={sentence ? 'heading' : 'body'}
-                color={sentence ? 'text' : 'muted'}
-                className="min-h-11"
-              >
-                {sentence ?? 'Fill in both sides to see which air is drier.'}
-              </AppText>
-              <DifferenceTable conditionA={sideA.condition} conditionB={sideB.condition} />
-            </Card>
-          }
-          right={
-            <PsychrometricCard
-              conditions={compact([sideA.condition, sideB.condition])}
-              altitudeFt={altitudeFt}
-              buildMarkers={(chart) => buildComparisonShapes(chart, [sideA, sideB])}
-            />
-          }
-        />
+        <CompareCards initialAir={initialAir} altitudeFt={altitudeFt} isSwapped={isSwapped} />
       </ScrollBody>
     </Screen>
+  );
+}
+
+interface CompareCardsProps {
+  initialAir: AirValues;
+  altitudeFt: number;
+  isSwapped: boolean;
+}
+
+function CompareCards({ initialAir, altitudeFt, isSwapped }: CompareCardsProps): ReactNode {
+  const { unitSystem } = useSettings();
+  const focusChain = useFocusChain(FOCUS_ORDER);
+  const firstSide = useSideState(initialAir, altitudeFt);
+  const secondSide = useSideState(BLANK_AIR_VALUES, altitudeFt);
+  const sideA: CompareSide = { letter: 'A', ...(isSwapped ? secondSide : firstSide) };
+  const sideB: CompareSide = { letter: 'B', ...(isSwapped ? firstSide : secondSide) };
+
+  const sentence = describeComparison(sideA, sideB, unitSystem);
+  useAnnouncement(sentence ?? (getFirstIssue(sideA.input) ?? getFirstIssue(sideB.input))?.message ?? null);
+
+  return (
+    <>
+      <FieldRow>
+        <CompareSideCard side={sideA} focusChain={focusChain} keyboardNote={sentence ?? undefined} />
+        <CompareSideCard side={sideB} focusChain={focusChain} keyboardNote={sentence ?? undefined} />
+      </FieldRow>
+      {/* The line is reserved, so that a message moves nothing. */}
+      <View className="-my-2.5 min-h-5">
+        <CompareSideMessage side={sideA} />
+        <CompareSideMessage side={sideB} />
+      </View>
+      <Columns
+        left={
+          <Card>
+            <AppText
+              variant={sentence ? 'heading' : 'body'}
+              color={sentence ? 'text' : 'muted'}
+              className="min-h-11"
+            >
+              {sentence ?? 'Fill in both sides to see which air is drier.'}
+            </AppText>
+            <DifferenceTable conditionA={sideA.condition} conditionB={sideB.condition} />
+          </Card>
+        }
+        right={
+          <PsychrometricCard
+            conditions={compact([sideA.condition, sideB.condition])}
+            altitudeFt={altitudeFt}
+            buildMarkers={(chart) => buildComparisonShapes(chart, [sideA, sideB])}
+          />
+        }
+      />
+    </>
   );
 }
 

@@ -1,5 +1,5 @@
 import { clsx } from 'clsx';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Text, type TextProps, type TextStyle } from 'react-native';
 
 const VARIANT_CLASSES = {
@@ -39,7 +39,8 @@ interface AppTextProps extends Omit<TextProps, 'style'> {
   isNumeric?: boolean;
 }
 
-export function AppText({
+/** Memoized, because most text on a screen is unchanged by a keystroke. */
+export const AppText = memo(function AppText({
   variant = 'body',
   color = 'text',
   isNumeric,
@@ -53,4 +54,4 @@ export function AppText({
       {...textProps}
     />
   );
-}
+});

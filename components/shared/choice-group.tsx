@@ -1,6 +1,6 @@
 /** A single choice among a few options, drawn as a segmented control or as pill chips. */
 import { clsx } from 'clsx';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useAdapters } from '@/contexts/services';
@@ -45,7 +45,7 @@ export interface ChoiceGroupProps<Value> {
   variant?: Variant;
 }
 
-export function ChoiceGroup<Value extends string | null>({
+function UnmemoizedChoiceGroup<Value extends string | null>({
   label,
   options,
   value,
@@ -70,6 +70,9 @@ export function ChoiceGroup<Value extends string | null>({
     </View>
   );
 }
+
+// memo() drops the type parameter.
+export const ChoiceGroup = memo(UnmemoizedChoiceGroup) as typeof UnmemoizedChoiceGroup;
 
 interface ChoiceProps {
   label: string;

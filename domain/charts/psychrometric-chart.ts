@@ -8,8 +8,8 @@ import {
   getHumidityRatio,
   getSaturationPressure,
   getVaporPressure,
-} from '@/domain/psychrometrics/equations';
-import { solveDewPoint } from '@/domain/psychrometrics/solvers';
+  solveDewPoint,
+} from '@/domain/psychrometrics/engine';
 import { estimateTextWidth } from '@/domain/text-width';
 import { convertToDisplay, convertToStored, UNITS } from '@/domain/units/units';
 import type { UnitSystem } from '@/types/records';

@@ -3,8 +3,12 @@ import { INPUT_KIND_SHORT_LABELS } from '@/constants/labels';
 import { DRY_BULB_RANGE_F, type NumberRange } from '@/constants/limits';
 import { LOGGED_TEMPERATURE_RANGE_F } from '@/constants/limits';
 import type { AirValues } from '@/domain/log/air';
-import { getAtmosphericPressure, getSaturationPressure } from '@/domain/psychrometrics/equations';
-import { convertToVaporPressure, getSecondInputRange } from '@/domain/psychrometrics/second-input';
+import {
+  getAtmosphericPressure,
+  getSaturationPressure,
+  convertToVaporPressure,
+  getSecondInputRange,
+} from '@/domain/psychrometrics/engine';
 import { formatRoundedEntry, getInputUnit, UNITS } from '@/domain/units/units';
 import type { InputKind, UnitSystem } from '@/types/records';
 

@@ -1,6 +1,5 @@
 /** Values derived from logged air readings. */
 import { compute, type Condition } from '@/domain/psychrometrics';
-import { getSecondInputValue } from '@/domain/psychrometrics/second-input';
 import { subtractProperty } from '@/domain/units/air-properties';
 import type { AirReading, InputKind, UnitSystem } from '@/types/records';
 
@@ -31,4 +30,9 @@ export function convertAirValues(values: AirValues, inputKind: InputKind, altitu
     inputKind,
     inputValue: condition && getSecondInputValue(condition, inputKind),
   };
+}
+
+/** The `value` that describes `condition` for `kind`; null for the dew point of air with no vapor. */
+export function getSecondInputValue(condition: Condition, kind: InputKind): number | null {
+  return kind === 'humRatio' ? condition.humidityRatio : condition[kind];
 }

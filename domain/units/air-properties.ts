@@ -1,7 +1,7 @@
 /** Names, units and displayed values of a computed condition's properties. */
 import { INPUT_KIND_LABELS } from '@/constants/labels';
 import type { Condition } from '@/domain/psychrometrics';
-import { getAtmosphericPressure, getMetricEnthalpy } from '@/domain/psychrometrics/equations';
+import { getAtmosphericPressure } from '@/domain/psychrometrics/engine';
 import type { UnitSystem } from '@/types/records';
 
 import { formatGroupedNumber, formatNumber, roundNumber } from './numbers';
@@ -31,6 +31,12 @@ export function getPropertyUnit(property: AirProperty, unitSystem: UnitSystem): 
   return UNITS[unitSystem][PROPERTIES[property].quantity];
 }
 
+/** kJ/kg, zero for dry air at 0 °C. Btu/lb is zero at 0 °F, so this is not that value rescaled. */
+function getMetricEnthalpy({ dryBulb, humidityRatio }: Condition): number {
+  const dryBulbC = convertToDisplay(dryBulb, UNITS.metric.temperature);
+  return 1.006 * dryBulbC + humidityRatio * (2501 + 1.86 * dryBulbC);
+}
+
 /** The value as displayed: converted to `unitSystem` and rounded. */
 export function getPropertyValue(
   condition: Condition | null,
@@ -40,7 +46,7 @@ export function getPropertyValue(
   if (condition === null) return null;
   const unit = getPropertyUnit(property, unitSystem);
   if (property === 'enthalpy' && unitSystem === 'metric') {
-    return roundNumber(getMetricEnthalpy(condition.dryBulb, condition.humidityRatio), unit.decimals);
+    return roundNumber(getMetricEnthalpy(condition), unit.decimals);
   }
   const storedValue = condition[property];
   return storedValue === null ? null : roundNumber(convertToDisplay(storedValue, unit), unit.decimals);

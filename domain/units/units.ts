@@ -1,6 +1,6 @@
 /** Display units for each quantity, and conversion from and to the stored imperial values. */
 import { NO_VALUE } from '@/constants/labels';
-import { GRAINS_PER_POUND } from '@/domain/psychrometrics/equations';
+import { GRAINS_PER_POUND } from '@/domain/psychrometrics/engine';
 import type { InputKind, UnitSystem } from '@/types/records';
 
 import { formatNumber, roundNumber } from './numbers';
