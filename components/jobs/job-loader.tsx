@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useMemo } from 'react';
+import type { ReactNode } from 'react';
 
 import { LoadFailure } from '@/components/shared/load-failure';
 import { LoadingIndicator } from '@/components/shared/loading-indicator';
 import { Screen } from '@/components/shared/screen';
-import { buildJobLog, type JobLog } from '@/domain/log/job-log';
+import { getJobLog, type JobLog } from '@/domain/log/job-log';
 import { type RecordsComparator, useJobRecords } from '@/hooks/use-job-records';
 import type { JobRecords } from '@/types/records';
 
@@ -18,8 +18,7 @@ interface JobLoaderProps {
 export function JobLoader({ jobId, isEquivalent, children }: JobLoaderProps): ReactNode {
   const navigation = useNavigation();
   const { records, failureMessage, loadRecords } = useJobRecords(jobId, isEquivalent);
-  const log = useMemo(() => records && buildJobLog(records), [records]);
-  if (records && log) return children(log, records);
+  if (records) return children(getJobLog(records), records);
   return (
     <Screen title="Job" onBack={navigation.goBack}>
       {failureMessage ? (

@@ -36,6 +36,15 @@ export interface JobLog {
   getEquipmentCount(visitId: string, roomId: string): EquipmentCount | undefined;
 }
 
+const logsByRecords = new WeakMap<JobRecords, JobLog>();
+
+/** `buildJobLog`, once per version of the records, so that a job's screens share one index. */
+export function getJobLog(records: JobRecords): JobLog {
+  const log = logsByRecords.get(records) ?? buildJobLog(records);
+  logsByRecords.set(records, log);
+  return log;
+}
+
 export function buildJobLog(records: JobRecords): JobLog {
   const zones = sortBy(records.zones, ['sortOrder']);
   const roomsByZoneId = groupBy(sortBy(records.rooms, ['sortOrder']), (room) => room.zoneId);

@@ -20,7 +20,10 @@ const C11 = 1.289036e-5;
 const C12 = -2.4780681e-9;
 const C13 = 6.5459673;
 
-const TOLERANCE_F = 0.01;
+// Newton's error after a step is proportional to the step squared. A step below these sizes leaves an
+// error near 0.0001 °F, well inside the 0.01 °F tolerance, so no confirming iteration is needed.
+const FINAL_DEW_POINT_STEP_F = 0.1;
+const FINAL_WET_BULB_STEP_F = 0.05;
 const MAX_ITERATIONS = 50;
 
 // Magnus coefficients (Alduchov and Eskridge, 1996): 6.1094 hPa, 17.625 and 243.04 °C.
@@ -157,7 +160,7 @@ export function solveDewPoint(vaporPressure: number): number {
     const residual = getLogSaturationPressure(dewPointF) - logVaporPressure;
     const stepF = residual / getLogSaturationSlope(dewPointF);
     dewPointF -= stepF;
-    if (Math.abs(stepF) < TOLERANCE_F) return dewPointF;
+    if (Math.abs(stepF) < FINAL_DEW_POINT_STEP_F) return dewPointF;
   }
   return estimateF;
 }
@@ -182,7 +185,7 @@ function solveWetBulb(dryBulbF: number, humidityRatio: number, pressure: number,
     const slope = latentHeat * saturationRatioSlope - 0.556 * saturationRatio + 0.24 + humidityRatio;
     const stepF = residual / slope;
     wetBulbF -= stepF;
-    if (Math.abs(stepF) < TOLERANCE_F) break;
+    if (Math.abs(stepF) < FINAL_WET_BULB_STEP_F) break;
   }
   return wetBulbF;
 }
