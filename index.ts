@@ -7,15 +7,25 @@ import { openExpoConnection } from '@/database/expo-connection';
 import { openSqliteRepository } from '@/database/sqlite-repository';
 import { DateTimeInput } from '@/device/date-time-input';
 import { fileSharer } from '@/device/file-sharer';
+import { runFileWrite } from '@/device/files';
 import { imageEncoder } from '@/device/image-encoder';
 import { photoFileStore } from '@/device/photo-file-store';
 import { photoPicker } from '@/device/photo-picker';
 import { printer } from '@/device/printer';
 import { createId, getFontScale, playSelectionHaptic, screenReader } from '@/device/system';
 import type { PlatformAdapters } from '@/services/ports/platform';
+import type { Repository } from '@/services/ports/repository';
+
+async function openRepository(): Promise<Repository> {
+  const connection = await openExpoConnection();
+  return openSqliteRepository(
+    { ...connection, executeSql: (sql, params) => runFileWrite(() => connection.executeSql(sql, params)) },
+    photoFileStore,
+  );
+}
 
 const adapters: PlatformAdapters = {
-  openRepository: async () => openSqliteRepository(await openExpoConnection(), photoFileStore),
+  openRepository,
   createId,
   getFontScale,
   playSelectionHaptic,

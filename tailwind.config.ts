@@ -36,6 +36,9 @@ export default {
       xl: createFontSize(18, 24),
       '2xl': createFontSize(21, 27),
       '3xl': createFontSize(44, 52),
+      // With a line height, iOS wraps and offsets the text of a single-line input.
+      input: '1rem',
+      'number-input': '1.3125rem',
     },
     // Spacing is in px, so that only text follows the system's font size.
     spacing: { px: '1px', ...Object.fromEntries(range(161).map((index) => [index / 2, `${index * 2}px`])) },

@@ -3,10 +3,11 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
+import { Dimensions } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { BottomTabBar } from '@/components/shared/bottom-tab-bar';
-import { TRANSITION_DURATION_MS } from '@/constants/layout';
+import { TABLET_MIN_SIDE, TRANSITION_DURATION_MS } from '@/constants/layout';
 import { usePalette } from '@/contexts/appearance';
 import type { StackParams, TabParams } from '@/types/navigation';
 
@@ -45,11 +46,19 @@ function TabsScreen(): ReactNode {
 
 export function Navigation(): ReactNode {
   const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: usePalette().canvas } };
+  // A phone in landscape has no room between the header and the keyboard, so only tablets rotate.
+  const { width, height } = Dimensions.get('screen');
+  const orientation = Math.min(width, height) < TABLET_MIN_SIDE ? 'portrait_up' : 'default';
   const animation = useReducedMotion() ? 'none' : 'simple_push';
   return (
     <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
       <Stack.Navigator
-        screenOptions={{ headerShown: false, animation, animationDuration: TRANSITION_DURATION_MS }}
+        screenOptions={{
+          headerShown: false,
+          orientation,
+          animation,
+          animationDuration: TRANSITION_DURATION_MS,
+        }}
         screenLayout={({ children }) => <ScreenErrorBoundary>{children}</ScreenErrorBoundary>}
       >
         <Stack.Screen name="Tabs" component={TabsScreen} />

@@ -1,4 +1,5 @@
 export const TWO_COLUMN_MIN_WIDTH = 768;
+export const TABLET_MIN_SIDE = 600;
 /** Below this width, a phone gets the most compact layouts. */
 export const REGULAR_MIN_WIDTH = 360;
 /** From this font scale up, rows of fields stack. */

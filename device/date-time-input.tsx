@@ -15,6 +15,7 @@ export function DateTimeInput({
   value,
   valueText,
   onChange,
+  onError,
   colorScheme,
   children,
 }: DateTimeInputProps): ReactNode {
@@ -40,7 +41,7 @@ export function DateTimeInput({
     <Pressable
       role="button"
       aria-label={`${label}, ${valueText}`}
-      onPress={() => DateTimePickerAndroid.open(pickerProps)}
+      onPress={() => DateTimePickerAndroid.open({ ...pickerProps, onError })}
       android_ripple={{ borderless: false }}
       style={{ minHeight: 48, justifyContent: 'center' }}
     >

@@ -9,7 +9,7 @@ export function deleteIfPresent(entry: File | Directory): void {
   if (entry.exists) entry.delete();
 }
 
-/** Expo's file writes report a full disk with no error code and in the device's language. */
+/** Expo's file writes report a full disk with no error code, and SQLite may report it as an I/O error. */
 export async function runFileWrite<Result>(write: () => Promise<Result> | Result): Promise<Result> {
   try {
     return await write();

@@ -17,8 +17,15 @@ export const photoPicker: PhotoPicker = {
         ? [ImagePicker.requestCameraPermissionsAsync, ImagePicker.launchCameraAsync]
         : [ImagePicker.requestMediaLibraryPermissionsAsync, ImagePicker.launchImageLibraryAsync];
     if (!(await requestPermission()).granted) return { status: 'denied' };
-    const image = getPickedImage(await launchPicker(PICKER_OPTIONS));
-    return image ? { status: 'picked', image } : { status: 'cancelled' };
+    try {
+      const image = getPickedImage(await launchPicker(PICKER_OPTIONS));
+      return image ? { status: 'picked', image } : { status: 'cancelled' };
+    } catch (error) {
+      // Up to Android 9, launching the camera also asks for storage access, and throws if that is refused.
+      if (error instanceof Error && 'code' in error && error.code === 'ERR_USER_REJECTED_PERMISSIONS')
+        return { status: 'denied' };
+      throw error;
+    }
   },
 
   async recoverImage() {

@@ -6,6 +6,7 @@ import { createStore } from 'zustand';
 import type { FocusChain } from './use-focus-chain';
 
 interface FocusedField {
+  inputRef: RefObject<TextInput | null>;
   /** Shown in the keyboard bar. */
   note: string;
   focusNext: (() => void) | null;
@@ -48,7 +49,7 @@ export function useFieldFocus(
 
   useEffect(() => {
     if (!isFocused) return undefined;
-    const field = { note: keyboardNote, focusNext: hasNext ? submitField : null };
+    const field = { inputRef, note: keyboardNote, focusNext: hasNext ? submitField : null };
     focusedFieldStore.setState({ field });
     return () => {
       if (focusedFieldStore.getState().field === field) focusedFieldStore.setState({ field: null });

@@ -7,11 +7,6 @@ export const STORAGE_FULL_MESSAGE = 'Storage is full. Free some space on this de
 /** SQLITE_FULL reaches JavaScript only as message text. */
 export const SQLITE_FULL_TEXT = 'database or disk is full';
 
-function getRootMessage(error: unknown): string {
-  if (!isErrorLike(error)) return String(error);
-  return error.cause === undefined ? error.message : getRootMessage(error.cause);
-}
-
 /** Errors from native modules and workers are not always instances of this realm's Error. */
 function isErrorLike(value: unknown): value is Error {
   return typeof value === 'object' && value !== null && 'message' in value;
@@ -20,8 +15,10 @@ function isErrorLike(value: unknown): value is Error {
 /** One or two sentences that tell the user why an operation failed. */
 export function describeError(error: unknown): string {
   if (error instanceof UserFacingError) return error.message;
-  // Outer errors quote the SQL and its parameters, so only the root cause is classified or shown.
-  const rootMessage = getRootMessage(error);
-  if (rootMessage.includes(SQLITE_FULL_TEXT)) return STORAGE_FULL_MESSAGE;
-  return `Something went wrong (${rootMessage}). Try again.`;
+  // A wrapping error quotes the SQL and its parameters, so only its cause is classified or shown.
+  if (isErrorLike(error) && error.cause !== undefined) return describeError(error.cause);
+  const message = isErrorLike(error) ? error.message : String(error);
+  return message.includes(SQLITE_FULL_TEXT)
+    ? STORAGE_FULL_MESSAGE
+    : `Something went wrong (${message}). Try again.`;
 }

@@ -9,7 +9,7 @@ import { assertPhotoCapacity, type NewPhoto } from './photos';
 import type { PhotoSource, PickedImage } from './ports/platform';
 
 export type PhotoDestination = Omit<PendingCapture, 'id'>;
-export type CaptureResult = { status: 'picked'; photo: NewPhoto } | { status: 'cancelled' | 'denied' };
+type CaptureResult = { status: 'picked'; photo: NewPhoto } | { status: 'cancelled' | 'denied' };
 
 const PENDING_CAPTURE_ID = 'latest';
 

@@ -79,3 +79,10 @@ test('typing and saving a reading re-renders no other field', async () => {
   await typeText('North wall, reading', '11');
   expect(new Set(useFieldFocus.mock.calls.map(([props]) => props.label))).toEqual(new Set(['North wall']));
 });
+
+test('a focused field never selects its text again, which would drop the digits typed so far', async () => {
+  await renderApp();
+  fireEvent(getControl('Dry bulb'), 'focus');
+  await typeText('Dry bulb', '7');
+  expect(getControl('Dry bulb')).toHaveProp('selectTextOnFocus', false);
+});

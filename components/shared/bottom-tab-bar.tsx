@@ -41,7 +41,12 @@ export function BottomTabBar({ state, navigation, insets }: BottomTabBarProps): 
               className={clsx('grow items-center gap-0.5 rounded-md py-1.5', isSelected && 'bg-action-soft')}
             >
               <Icon glyph={icon} color={color} size={22} />
-              <AppText variant="badge" color={color} className="min-w-16 text-center">
+              <AppText
+                variant="badge"
+                color={color}
+                maxFontSizeMultiplier={2}
+                className="min-w-16 text-center"
+              >
                 {name}
               </AppText>
             </Touchable>

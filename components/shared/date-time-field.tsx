@@ -3,18 +3,20 @@ import { View } from 'react-native';
 
 import { useResolvedScheme } from '@/contexts/appearance';
 import { useAdapters } from '@/contexts/services';
+import { useFailureToast } from '@/hooks/use-failure-toast';
 import type { DateTimeInputProps } from '@/services/ports/platform';
 
 import { AppText } from './app-text';
 import { FieldFrame, FieldLabel } from './field-frame';
 
-interface DateTimeFieldProps extends Omit<DateTimeInputProps, 'colorScheme' | 'children'> {
+interface DateTimeFieldProps extends Omit<DateTimeInputProps, 'colorScheme' | 'onError' | 'children'> {
   readOnly?: boolean;
 }
 
 export function DateTimeField({ readOnly, ...inputProps }: DateTimeFieldProps): ReactNode {
   const { DateTimeInput } = useAdapters();
   const colorScheme = useResolvedScheme();
+  const showFailure = useFailureToast();
   const valueText = <AppText variant="heading">{inputProps.valueText}</AppText>;
   return (
     <FieldFrame>
@@ -24,7 +26,11 @@ export function DateTimeField({ readOnly, ...inputProps }: DateTimeFieldProps): 
           {readOnly ? (
             valueText
           ) : (
-            <DateTimeInput {...inputProps} colorScheme={colorScheme}>
+            <DateTimeInput
+              {...inputProps}
+              colorScheme={colorScheme}
+              onError={(error) => showFailure('The picker didn’t open', error)}
+            >
               {valueText}
             </DateTimeInput>
           )}

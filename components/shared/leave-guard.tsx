@@ -1,5 +1,5 @@
 import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 
 import { ConfirmSheet, DISCARD_CHANGES_TEXT } from './confirm-sheet';
 
@@ -10,7 +10,7 @@ interface LeaveGuardProps {
   text?: typeof DISCARD_CHANGES_TEXT;
 }
 
-/** Asks before the screen is left by any route: the back button, a swipe or Android's back gesture. */
+/** Asks before the screen is left by its Back button or by Android's back gesture. */
 export function LeaveGuard({ isActive, canLeave, text = DISCARD_CHANGES_TEXT }: LeaveGuardProps): ReactNode {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
@@ -20,6 +20,9 @@ export function LeaveGuard({ isActive, canLeave, text = DISCARD_CHANGES_TEXT }: 
     else setBlockedAction(action);
   }
   usePreventRemove(isActive, ({ data }) => void handleLeave(data.action));
+
+  // iOS cannot present the confirmation while it is undoing a cancelled swipe.
+  useEffect(() => navigation.setOptions({ gestureEnabled: !isActive }), [navigation, isActive]);
 
   if (!blockedAction) return null;
   return (

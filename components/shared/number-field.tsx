@@ -16,6 +16,9 @@ import { FieldFrame, FieldLabel, FieldMessage, INPUT_UNDER_LABEL_CLASSES } from 
 import { Icon } from './icon';
 import { Touchable } from './touchable';
 
+// On Android a right-aligned input captures vertical drags, so the list beneath it would not scroll.
+const UNLABELED_ALIGNMENT = Platform.OS === 'android' ? 'text-left' : 'text-right';
+
 interface NumberFieldProps extends FieldFocusProps {
   label: string;
   /** Appended to `label` for screen readers, where several fields share a label. */
@@ -84,15 +87,16 @@ export function NumberField(props: NumberFieldProps): ReactNode {
               inputMode="decimal"
               autoComplete="off"
               autoCorrect={false}
-              selectTextOnFocus={value !== '' && value !== '-'}
+              // Off while focused: Android otherwise selects again at the next layout, and the next digit replaces the text.
+              selectTextOnFocus={!isFocused && value !== '' && value !== '-'}
               // On iOS a return key type adds a native toolbar, which would duplicate the keyboard bar.
               enterKeyHint={Platform.OS === 'ios' ? undefined : enterKeyHint}
               submitBehavior="submit"
               cursorColor={palette.action}
               style={TABULAR_FIGURES}
               className={clsx(
-                'min-h-12 w-0 flex-1 pl-2.5 font-semibold text-2xl text-text outline-none',
-                isLabelHidden ? 'py-1.5 pr-2.5 text-right' : ['pr-0', INPUT_UNDER_LABEL_CLASSES],
+                'min-h-12 w-0 flex-1 pl-2.5 font-semibold text-number-input text-text outline-none',
+                isLabelHidden ? ['py-1.5 pr-2.5', UNLABELED_ALIGNMENT] : ['pr-0', INPUT_UNDER_LABEL_CLASSES],
               )}
               {...inputHandlers}
             />

@@ -12,6 +12,8 @@ export function FormScrollView(
 ): ReactNode {
   return (
     <KeyboardAwareScrollView
+      // In the default mode, Android cannot drag content that is shorter than the screen.
+      mode="layout"
       bottomOffset={KEYBOARD_CLEARANCE}
       keyboardShouldPersistTaps="handled"
       {...props}

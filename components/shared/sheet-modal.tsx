@@ -1,12 +1,13 @@
 import { clsx } from 'clsx';
 import { type ReactNode, useEffect } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { TRANSITION_DURATION_MS } from '@/constants/layout';
 import { useAdapters } from '@/contexts/services';
+import { focusedFieldStore } from '@/hooks/use-field-focus';
 import { useLayout } from '@/hooks/use-layout';
 
 import { lastPressedStore } from './touchable';
@@ -22,6 +23,7 @@ export function SheetModal({ onClose, children }: { onClose: () => void; childre
   const { screenReader } = useAdapters();
   const { top, bottom } = useSafeAreaInsets();
   const { isWide } = useLayout();
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const offset = useSharedValue(SLIDE_DISTANCE);
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
 
@@ -29,6 +31,8 @@ export function SheetModal({ onClose, children }: { onClose: () => void; childre
   useEffect(() => offset.set(withTiming(0, { duration: TRANSITION_DURATION_MS })), [offset]);
 
   useEffect(() => {
+    // A field on the screen beneath would otherwise keep the keyboard, and take what is typed.
+    focusedFieldStore.getState().field?.inputRef.current?.blur();
     const openerRef = lastPressedStore.getState().viewRef;
     return () => {
       if (openerRef?.current) screenReader.focusView(openerRef.current);
@@ -61,7 +65,7 @@ export function SheetModal({ onClose, children }: { onClose: () => void; childre
             accessibilityViewIsModal
             onAccessibilityEscape={onClose}
             className={clsx('shrink bg-card', isWide ? 'rounded-xl' : 'rounded-t-xl')}
-            style={{ paddingBottom: isWide ? 0 : bottom }}
+            style={{ paddingBottom: isWide || isKeyboardVisible ? 0 : bottom }}
           >
             {children}
           </View>

@@ -48,7 +48,7 @@ export function TextField({
             accessibilityHint={error ?? undefined}
             cursorColor={palette.action}
             className={clsx(
-              'px-2.5 font-regular text-lg text-text outline-none',
+              'px-2.5 font-regular text-input text-text outline-none',
               INPUT_UNDER_LABEL_CLASSES,
               inputProps.multiline ? 'max-h-56 min-h-28' : 'min-h-13',
             )}

@@ -43,7 +43,7 @@ export async function importJob(repository: Repository, imported: ImportedJob): 
 }
 
 /** Fills in optional and derived fields. Required fields are left to the database's constraints. */
-export function normalizeJob(imported: ImportedJob): JobRecords {
+function normalizeJob(imported: ImportedJob): JobRecords {
   const idPrefix = `${imported.job.id}-`;
 
   function normalizeRow(table: keyof JobRecords, row: object): object {

@@ -16,7 +16,7 @@ interface ExactAir {
   unitSystem: UnitSystem;
 }
 
-export interface AirDraft {
+interface AirDraft {
   texts: Record<AirField, string>;
   kind: InputKind;
   unitSystem: UnitSystem;
@@ -24,7 +24,7 @@ export interface AirDraft {
   exact: ExactAir | null;
 }
 
-export interface AirEvaluation {
+interface AirEvaluation {
   values: AirValues;
   condition: Condition | null;
   issues: Record<AirField, FieldIssue | null>;

@@ -4,7 +4,7 @@ import { formatNumber, subtractRounded } from '@/domain/units/numbers';
 import { convertToDisplay, UNITS } from '@/domain/units/units';
 import type { UnitSystem } from '@/types/records';
 
-export interface SurfaceCheck {
+interface SurfaceCheck {
   willCondense: boolean;
   message: string;
 }

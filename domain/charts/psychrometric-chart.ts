@@ -18,7 +18,7 @@ import { createHorizontalPath, createLinePath, createPolygonPath, type Position 
 import type { ChartSize, PlotBounds, Scene, Shape, TextShape } from './scene';
 
 /** In display units. */
-export interface AxisLimits {
+interface AxisLimits {
   minTemperature: number;
   maxTemperature: number;
   maxMoisture: number;

@@ -38,7 +38,7 @@ export interface TrendData {
   countTotal?: number;
 }
 
-export interface TrendChart extends Scene {
+interface TrendChart extends Scene {
   plot: PlotBounds;
   /** The x of each visit. */
   visitPositions: number[];

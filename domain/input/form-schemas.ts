@@ -38,7 +38,7 @@ export type ZoneFields = Pick<Zone, 'name' | 'notes'>;
 export type RoomFields = Pick<Room, 'name' | 'zoneId' | 'lengthFt' | 'widthFt'>;
 export type PointFields = Pick<MoisturePoint, 'label' | 'material' | 'meterMode' | 'goalValue'>;
 export type PhotoFields = Pick<Photo, 'caption' | 'roomId' | 'pointId'>;
-export type CompanyFields = Pick<Settings, 'companyName' | 'contactLine'>;
+type CompanyFields = Pick<Settings, 'companyName' | 'contactLine'>;
 
 function createNumberSchema(parse: NumberParser): z.ZodType<number | null, string> {
   return z.string().transform((text, context) => {

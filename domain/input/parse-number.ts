@@ -13,7 +13,7 @@ export interface ParsedNumber {
   issue: FieldIssue | null;
 }
 
-export interface ParseOptions {
+interface ParseOptions {
   /** A unit that may follow the digits, such as `°F`. */
   unitSymbol?: string;
   /** True where values in the thousands are usual, so that `5,280` is 5280. */

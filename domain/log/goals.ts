@@ -51,7 +51,7 @@ export function findLatestReading(
 }
 
 /** The latest reading in `log.visits` against the point's current goal. */
-export function getPointStanding(log: JobLog, point: MoisturePoint): Standing {
+function getPointStanding(log: JobLog, point: MoisturePoint): Standing {
   return getStanding(findLatestReading(log, point.id)?.value ?? null, point.goalValue);
 }
 

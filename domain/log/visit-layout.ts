@@ -37,7 +37,7 @@ export interface VisitLayout {
   rooms: VisitRoom[];
 }
 
-export interface SectionProgress {
+interface SectionProgress {
   /** Null for the site. */
   room: Room | null;
   filledCount: number;

@@ -2,7 +2,7 @@
 import type { JobLog } from '@/domain/log/job-log';
 import type { Settings, Timestamp } from '@/types/records';
 
-export interface ReportOptions {
+interface ReportOptions {
   visitIds: string[];
   includesPhotos: boolean;
 }

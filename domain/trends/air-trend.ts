@@ -28,7 +28,7 @@ export interface AirSeries {
   samples: AirSample[];
 }
 
-export interface AirTrend {
+interface AirTrend {
   locations: AirSeries[];
   depression: AirSeries;
 }

@@ -6,7 +6,7 @@ import type { FieldTexts, ResolvedRow, RowRules } from '@/domain/input/row-rules
 
 import type { AutosavedRow, Autosaver, SaveStatus } from './autosaver';
 
-export interface RowState<Values> extends ResolvedRow<Values> {
+interface RowState<Values> extends ResolvedRow<Values> {
   /** The values from before the current edit, to which a rejected field returns. */
   baseline: Values;
   /** The text of the field being edited, and of any rejected field. */

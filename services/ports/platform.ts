@@ -36,6 +36,7 @@ export interface DateTimeInputProps {
   /** `value` as the user reads it. */
   valueText: string;
   onChange: (value: string) => void;
+  onError: (error: unknown) => void;
   colorScheme: ColorScheme;
   /** The rendered value, for a platform whose picker is a dialog with no inline control. */
   children: ReactNode;

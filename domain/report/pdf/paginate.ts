@@ -26,7 +26,7 @@ export function paginateSection(section: Section, contentHeight: number): Page[]
   return [...pages, page];
 }
 
-export function measureBlocks(blocks: Block[]): number {
+function measureBlocks(blocks: Block[]): number {
   return sumBy(blocks, (block) => (block.spaceBefore ?? 0) + block.height);
 }
 
