@@ -6,6 +6,9 @@ export const DISCLAIMER =
 
 export const READ_ONLY_MESSAGE = 'This job is complete. Reopen it to make changes.';
 
+/** The part of a visit that belongs to no room. */
+export const SITE_LABEL = 'Site';
+
 /** Shown in place of a value that is blank or cannot be computed. */
 export const NO_VALUE = '—';
 /** Shown for a point or room at a visit that it did not belong to. */

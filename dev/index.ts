@@ -1,10 +1,7 @@
 /** The browser preview's entry point. It uses the real adapters wherever a browser can run them. */
-
 import { App } from '@/app/app';
 import { createId, playSelectionHaptic } from '@/device/system';
 import type { PlatformAdapters } from '@/services/ports/platform';
-import './covered-screens.css';
-
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 
@@ -16,6 +13,7 @@ import { browserPhotoPicker } from './stand-ins/photo-picker';
 import { chromiumPrinter } from './stand-ins/printer';
 import { createLiveRegionReader } from './stand-ins/screen-reader';
 import { switches } from './switches';
+import './covered-screens.css';
 
 // Font sizes are in rem, so the root size stands in for the system's text size.
 document.documentElement.style.fontSize = `${switches.textPercent}%`;

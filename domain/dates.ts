@@ -84,10 +84,10 @@ export function setWallClock(timestamp: Timestamp, date: CalendarDate, time: str
     : localTime + timestamp.slice(-OFFSET_LENGTH);
 }
 
-/** `Aug 10 to Aug 14`, or one day when both fall on it. */
+/** `Aug 10 to Aug 14`, with years if they differ, or one day when both fall on it. */
 export function formatDateSpan(first: Timestamp | CalendarDate, last: Timestamp | CalendarDate): string {
-  const firstText = formatDate(first, 'day');
+  const firstText = formatShortDate(first, last);
   return getCalendarDate(first) === getCalendarDate(last)
     ? firstText
-    : `${firstText} to ${formatDate(last, 'day')}`;
+    : `${firstText} to ${formatShortDate(last, first)}`;
 }

@@ -37,7 +37,11 @@ export function useAirInput(initialValues: AirValues, altitudeFt: number): AirIn
   const { values, condition, issues } = evaluateAirDraft(draft, altitudeFt);
   const isTypingDryBulb = focusedField === 'dryBulb';
   const setKind = useCallback(
-    (kind: InputKind) => setDraft((current) => convertAirDraft(current, kind, unitSystem, altitudeFt)),
+    (kind: InputKind) =>
+      setDraft((current) => {
+        const shownDraft = convertAirDraft(current, current.kind, unitSystem, altitudeFt);
+        return convertAirDraft(shownDraft, kind, unitSystem, altitudeFt);
+      }),
     [unitSystem, altitudeFt],
   );
 

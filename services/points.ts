@@ -1,4 +1,4 @@
-import { compact, sortBy, uniq } from 'es-toolkit';
+import { sortBy } from 'es-toolkit';
 
 import { createTimestamp } from '@/domain/dates';
 import type { PointFields } from '@/domain/input/form-schemas';
@@ -9,7 +9,7 @@ import type { Services } from './container';
 import type { Change } from './ports/repository';
 import { findLatestVisit, planPointSlots } from './visit-slots';
 
-/** Also adds the point to the latest visit and, when it is created during an earlier visit, to `visitId`. */
+/** Also adds the point to the latest visit or, when it is created during one, to `visitId` and every later visit. */
 export function createPoint(
   services: Services,
   jobId: string,
@@ -27,10 +27,11 @@ export function createPoint(
       archivedAt: null,
       sortOrder: getNextSortOrder(records.points),
     };
-    const visitIds = uniq(compact([visitId, findLatestVisit(records)?.id]));
+    const firstSeq = records.visits.find((visit) => visit.id === visitId)?.seq ?? records.visits.length;
+    const visits = records.visits.filter((visit) => visit.seq >= firstSeq);
     return [
       { type: 'insert', table: 'points', rows: [point] },
-      ...visitIds.map((id) => planPointSlots(services, id, [point.id])),
+      ...visits.map((visit) => planPointSlots(services, visit.id, [point.id])),
     ];
   });
 }

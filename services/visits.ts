@@ -9,14 +9,18 @@ import type { Services } from './container';
 import type { Change } from './ports/repository';
 import { findLatestVisit, planPointSlots, planRoomSlots, planSiteSlots } from './visit-slots';
 
-/** Creates a visit dated now, with a blank row for every room and unarchived point. Returns its id. */
-export async function createVisit(services: Services, jobId: string): Promise<string> {
+/** Creates a visit with a blank row for every room and unarchived point. Returns its id. */
+export async function createVisit(
+  services: Services,
+  jobId: string,
+  visitedAt: Timestamp = createTimestamp(new Date()),
+): Promise<string> {
   const visitId = services.createId();
   await services.jobStore.changeJob(jobId, (records) => {
     const visit: Visit = {
       id: visitId,
       jobId,
-      visitedAt: createTimestamp(new Date()),
+      visitedAt,
       technician: null,
       notes: null,
       seq: records.visits.length + 1,

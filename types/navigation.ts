@@ -22,8 +22,8 @@ export type StackParams = {
   JobEditor: { jobId?: string };
   ZoneEditor: { jobId: string; zoneId?: string };
   RoomEditor: { jobId: string; zoneId?: string; roomId?: string };
-  /** A null `roomId` is the Site tab. */
-  Visit: { jobId: string; visitId: string; roomId: string | null };
+  /** A null `roomId` is the Site tab; `recordId` is a reading to scroll to. */
+  Visit: { jobId: string; visitId: string; roomId: string | null; recordId?: string };
   Photos: { jobId: string };
   Photo: { jobId: string; photoId: string };
   Trends: { jobId: string; pointId?: string };

@@ -45,6 +45,10 @@ describe('changing the second input or the units', () => {
     });
   });
 
+  test('keeps a number that cannot be converted', () => {
+    expect(convertAirDraft(createTypedDraft('80', '110'), 'humRatio', 'imperial', 0).texts.value).toBe('110');
+  });
+
   test('keeps text that is no number', () => {
     expect(convertAirDraft(createTypedDraft('7o', '50'), 'rh', 'metric', 0).texts.dryBulb).toBe('7o');
   });

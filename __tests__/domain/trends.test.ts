@@ -121,6 +121,14 @@ describe('overview', () => {
     expect(getFacts(options)).toEqual([{ title, items: [item] }]);
   });
 
+  test('names the zone of a room whose name is shared', () => {
+    const [fact] = getFacts({
+      rooms: [{ name: 'Bath' }, { name: 'Bath' }],
+      points: [{ values: [20, null] }],
+    });
+    expect(fact.items).toEqual(['Bath (Main floor), Point 0']);
+  });
+
   test('lists nothing for archived points or removed equipment', () => {
     expect(
       getFacts({

@@ -37,6 +37,15 @@ describe('a report of chosen visits', () => {
     expect(summary).toContain('Days without a visit Aug 13 to Aug 14 '));
 });
 
+test('a point archived after the last chosen visit still counts in that report', async () => {
+  const job = {
+    days: [10, 11, 12],
+    points: [{ values: [30, 25], archived: true, archivedAt: getAugustTimestamp(12) }],
+  };
+  const [summary] = await readPageTexts(job, { visitIds: ['visit0', 'visit1'] });
+  expect(summary).toContain('0 of 1 points at goal 1 above goal');
+});
+
 test('each room starts on the page that the summary gives', async () => {
   const points = Array.from({ length: 40 }, () => ({ values: [20, 10] }));
   const pages = await readPageTexts({ rooms: [{ name: 'Kitchen' }, { name: 'Hall' }], points });
@@ -112,10 +121,18 @@ describe('gaps', () => {
   const findGap = (jobOptions, titlePattern) =>
     listGaps(buildTestReport(buildJob(jobOptions))).find((gap) => titlePattern.test(gap.title));
 
+  test.each([
+    [9, 'Aug 9, 2026 is before the loss date, Aug 10, 2026'],
+    [21, 'Aug 21, 2026 is in the future'],
+    [20, undefined],
+  ])('question a visit on August %d with %p', (day, detail) => {
+    expect(findGap({ days: [day] }, /^Check the date/)?.detail).toBe(detail);
+  });
+
   test('include a missed day', () => {
     expect(findGap({ days: [10, 12] }, /^No visit/)).toMatchObject({
       title: 'No visit: Aug 11',
-      location: null,
+      target: { missedDate: '2026-08-11' },
     });
   });
 
@@ -126,7 +143,7 @@ describe('gaps', () => {
     };
     expect(findGap(job, /^Room 0, visit 1/)).toMatchObject({
       detail: 'Blank: 1 moisture reading, 3 equipment counts',
-      location: { visitId: 'visit0', roomId: 'room0' },
+      target: { visitId: 'visit0', roomId: 'room0' },
     });
   });
 

@@ -1,7 +1,7 @@
 import { AUTOSAVE_DELAY_MS } from '@/services/autosave/autosaver';
 import { createVisitEditors } from '@/services/autosave/visit-editors';
 import { openTestServices } from '@/test/support/fake-adapters';
-import { buildJob } from '@/test/support/job-builder';
+import { buildJob, getAugustTimestamp } from '@/test/support/job-builder';
 
 const RECORDS = buildJob({
   outside: [
@@ -124,6 +124,13 @@ describe('an air row', () => {
     expect(await readAirReading(1)).toMatchObject({ dryBulbF: 40, inputValue: 30 });
   });
 
+  test('reads rejected text again when its second input changes', async () => {
+    await typeSlowly(getAirEditor(0), 'inputValue', '105');
+    getAirEditor(0).replaceValues({ dryBulbF: 70, inputKind: 'humRatio', inputValue: null });
+    await jest.runAllTimersAsync();
+    expect((await readAirReading(0)).computedGpp).toBeCloseTo(105);
+  });
+
   test('edited in metric leaves its other field’s stored value exact', async () => {
     await openEditors('metric');
     await typeSlowly(getAirEditor(0), 'inputValue', '45');
@@ -143,6 +150,14 @@ describe('when storage is full', () => {
 
   test('the failure is reported once, not on every keystroke', () => {
     expect(reportFailure).toHaveBeenCalledTimes(1);
+  });
+
+  test('a changed visit time is kept for the retry', async () => {
+    editors.getTimeEditor(RECORDS.visits[0]).replaceValues({ visitedAt: getAugustTimestamp(9) });
+    await jest.runAllTimersAsync();
+    services.repository.isStorageFull = false;
+    await editors.autosaver.retryRows();
+    expect((await services.readRecords()).visits[0].visitedAt).toBe(getAugustTimestamp(9));
   });
 
   test('a retry stores the value once there is space', async () => {

@@ -54,7 +54,7 @@ test('a point added mid-job joins only the latest visit', async () => {
   expect(await listPointSlots('id1')).toEqual([['visit1', null]]);
 });
 
-test('a point added during an earlier visit joins that visit too', async () => {
+test('a point added during an earlier visit joins that visit and the later ones', async () => {
   await createPoint(services, 'job', 'room0', POINT_FIELDS, 'visit0');
   expect(await listPointSlots('id1')).toEqual([
     ['visit0', null],

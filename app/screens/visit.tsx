@@ -7,9 +7,10 @@ import { hasSameStructure } from '@/domain/log/visit-layout';
 import type { ScreenProps } from '@/types/navigation';
 
 export function VisitScreen({ route, navigation }: ScreenProps<'Visit'>): ReactNode {
-  const { jobId, visitId, roomId } = route.params;
+  const { jobId, visitId, roomId, recordId } = route.params;
   const selectRoom = useCallback(
-    (nextRoomId: string | null) => navigation.setParams({ roomId: nextRoomId }),
+    (nextRoomId: string | null, nextRecordId?: string) =>
+      navigation.setParams({ roomId: nextRoomId, recordId: nextRecordId }),
     [navigation],
   );
   return (
@@ -22,6 +23,7 @@ export function VisitScreen({ route, navigation }: ScreenProps<'Visit'>): ReactN
             log={log}
             visit={visit}
             roomId={roomId}
+            revealedRecordId={recordId}
             onSelectRoom={selectRoom}
             onClose={navigation.goBack}
           />

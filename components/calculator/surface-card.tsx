@@ -65,6 +65,7 @@ function SurfaceForm({ condition }: { condition: Condition | null }): ReactNode 
         value={entry.unit === unit || surfaceF === null ? entry.text : formatRoundedEntry(surfaceF, unit)}
         onChangeText={(text) => setEntry({ text, unit })}
         onFocusChange={setIsFocused}
+        keyboardNote={check?.message}
         error={isFocused && issue?.isProvisional ? null : issue?.message}
       />
       {check ? (

@@ -72,7 +72,7 @@ function describeFile({ log, jobVisitCount, unitSystem }: Report, format: Export
   const contents = compact([
     `${log.visits.length} of ${formatCount(jobVisitCount, 'visit')}`,
     formatCount(log.rooms.length, 'room'),
-    formatCount(log.points.length, 'point'),
+    formatCount(log.points.filter((point) => !point.archived).length, 'point'),
     format === 'pdf' && formatCount(log.photos.length, 'photo'),
   ]).join(', ');
   const kind =

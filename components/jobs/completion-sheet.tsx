@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/shared/app-text';
 import { ConfirmSheet } from '@/components/shared/confirm-sheet';
 import { useServices } from '@/contexts/services';
+import { getRoomLabel } from '@/domain/log/descriptions';
 import { getPointStatus } from '@/domain/log/goals';
 import type { JobLog } from '@/domain/log/job-log';
 import { formatCount, formatMeterValue } from '@/domain/units/numbers';
@@ -43,7 +44,7 @@ export function CompletionSheet({ log, onClose }: { log: JobLog; onClose: () => 
             >{`${formatCount(matches.length, 'point')} ${phrase}`}</AppText>
             {matches.map(({ room, point, status }) => (
               <AppText key={point.id} variant="detail">
-                {`${room.name}, ${point.label}`}
+                {`${getRoomLabel(log, room)}, ${point.label}`}
                 {status.latest &&
                   `: ${formatMeterValue(status.latest.value)} (goal ${formatMeterValue(point.goalValue)})`}
               </AppText>

@@ -5,6 +5,7 @@ import { AppText } from '@/components/shared/app-text';
 import { ChipScroller } from '@/components/shared/chip-scroller';
 import { TextField } from '@/components/shared/text-field';
 import { type PhotoFields, photoFormSchema } from '@/domain/input/form-schemas';
+import { getRoomLabel } from '@/domain/log/descriptions';
 import type { JobLog } from '@/domain/log/job-log';
 import { type EditorForm, useEditorForm } from '@/hooks/use-editor-form';
 
@@ -25,7 +26,7 @@ export function usePhotoForm(fields: Partial<PhotoFields>): EditorForm<PhotoFiel
 /** A photo's caption, and its link to a room and a point. */
 export function PhotoFormFields({ log, form }: { log: JobLog; form: EditorForm<PhotoFields> }): ReactNode {
   const { roomId, pointId } = form.values;
-  const roomOptions = log.rooms.map((room) => ({ value: room.id, label: room.name }));
+  const roomOptions = log.rooms.map((room) => ({ value: room.id, label: getRoomLabel(log, room) }));
   const pointOptions = log.getRoomPoints(roomId).map((point) => ({ value: point.id, label: point.label }));
   return (
     <>

@@ -10,16 +10,17 @@ import { AppText } from './app-text';
 import { FieldFrame, FieldLabel } from './field-frame';
 
 interface DateTimeFieldProps extends Omit<DateTimeInputProps, 'colorScheme' | 'onError' | 'children'> {
+  isInvalid?: boolean;
   readOnly?: boolean;
 }
 
-export function DateTimeField({ readOnly, ...inputProps }: DateTimeFieldProps): ReactNode {
+export function DateTimeField({ isInvalid, readOnly, ...inputProps }: DateTimeFieldProps): ReactNode {
   const { DateTimeInput } = useAdapters();
   const colorScheme = useResolvedScheme();
   const showFailure = useFailureToast();
   const valueText = <AppText variant="heading">{inputProps.valueText}</AppText>;
   return (
-    <FieldFrame>
+    <FieldFrame isInvalid={isInvalid}>
       <View className="flex-1">
         <FieldLabel label={inputProps.label} />
         <View className="-mb-1 -mt-2 min-h-12 justify-center px-2.5">

@@ -10,6 +10,7 @@ import { toggleSign } from '@/domain/input/parse-number';
 import type { Unit } from '@/domain/units/units';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { type FieldFocusProps, useFieldFocus } from '@/hooks/use-field-focus';
+import { useLayout } from '@/hooks/use-layout';
 
 import { AppText, TABULAR_FIGURES } from './app-text';
 import { FieldFrame, FieldLabel, FieldMessage, INPUT_UNDER_LABEL_CLASSES } from './field-frame';
@@ -64,17 +65,14 @@ export function NumberField(props: NumberFieldProps): ReactNode {
     requestAnimationFrame(() => inputRef.current?.focus());
   }
 
-  const unitText = unit && (
-    <AppText aria-hidden variant="control" color="muted">
-      {unit.symbol}
-    </AppText>
-  );
   const hasSignButton = isSigned && !readOnly;
+  // The narrowest phones have no room for the value, the unit and the sign button side by side.
+  const isUnitInLabel = useLayout().isNarrow && hasSignButton;
   return (
     <View>
       <FieldFrame isFocused={isFocused} isInvalid={isInvalid}>
         <View className="flex-1">
-          {!isLabelHidden && <FieldLabel label={label} />}
+          {!isLabelHidden && <FieldLabel label={unit && isUnitInLabel ? `${label} ${unit.symbol}` : label} />}
           <View className="flex-row items-end">
             <TextInput
               ref={inputRef}
@@ -100,22 +98,26 @@ export function NumberField(props: NumberFieldProps): ReactNode {
               )}
               {...inputHandlers}
             />
-            {unit && !hasSignButton && <View className="pb-2 pr-2.5">{unitText}</View>}
+            {unit && !isUnitInLabel && (
+              <AppText
+                aria-hidden
+                variant="control"
+                color="muted"
+                suppressHighlighting
+                onPress={() => inputRef.current?.focus()}
+                className={clsx('shrink-0 pb-2', hasSignButton ? 'pr-0.5' : 'pr-2.5')}
+              >
+                {unit.symbol}
+              </AppText>
+            )}
           </View>
         </View>
         {hasSignButton && (
-          <View className="min-w-12 items-center justify-end pb-2">
-            {unitText}
-            <Touchable
-              aria-label={`Plus or minus, ${name}`}
-              onPress={handleSignPress}
-              className="absolute inset-0 items-center pt-1"
-            >
-              <View className="rounded-sm bg-action-soft px-2.5 py-1">
-                <Icon glyph={Diff} color="action" size={15} />
-              </View>
-            </Touchable>
-          </View>
+          <Touchable aria-label={`Plus or minus, ${name}`} onPress={handleSignPress} className="w-12 p-1">
+            <View className="flex-1 items-center justify-center rounded-sm bg-action-soft">
+              <Icon glyph={Diff} color="action" size={18} />
+            </View>
+          </Touchable>
         )}
       </FieldFrame>
       <FieldMessage message={error} />

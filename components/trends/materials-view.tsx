@@ -6,6 +6,7 @@ import { createCardRows, findCardRowKey } from '@/components/shared/card-rows';
 import { ElementList } from '@/components/shared/element-list';
 import { ListHeading } from '@/components/shared/list-heading';
 import { MessagePanel } from '@/components/shared/message-panel';
+import { getRoomLabel } from '@/domain/log/descriptions';
 import { listPointTrends } from '@/domain/trends/material-trend';
 import { useLayout } from '@/hooks/use-layout';
 import type { MoisturePoint } from '@/types/records';
@@ -48,7 +49,7 @@ export function MaterialsView({
         onEdit={() => setEditedPoint(trend.point)}
       />
     ));
-    const heading = rooms.length > 1 ? [<ListHeading key={room.id} text={room.name} />] : [];
+    const heading = rooms.length > 1 ? [<ListHeading key={room.id} text={getRoomLabel(log, room)} />] : [];
     return [...heading, ...createCardRows(cards, isWide)];
   });
   return (

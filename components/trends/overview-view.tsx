@@ -4,7 +4,7 @@ import { type ReactNode, useMemo } from 'react';
 import { Card } from '@/components/shared/card';
 import { createCardRows } from '@/components/shared/card-rows';
 import { ElementList } from '@/components/shared/element-list';
-import { describeStandings } from '@/domain/log/descriptions';
+import { describeStandings, getRoomLabel } from '@/domain/log/descriptions';
 import { countPointStandings } from '@/domain/log/goals';
 import type { JobLog } from '@/domain/log/job-log';
 import { listReadingCells } from '@/domain/trends/material-trend';
@@ -41,7 +41,11 @@ function RoomGridCard({ log, room }: { log: JobLog; room: Room }): ReactNode {
     cells: listReadingCells(log, point),
   }));
   return (
-    <Card title={room.name} note={describeStandings(countPointStandings(log, points))} className="mb-2.5">
+    <Card
+      title={getRoomLabel(log, room)}
+      note={describeStandings(countPointStandings(log, points))}
+      className="mb-2.5"
+    >
       <VisitGrid visits={log.visits} rows={rows} />
     </Card>
   );

@@ -65,21 +65,24 @@ export function PointCard({ log, trend, showsTable, onEdit }: PointCardProps): R
         <AppText role="heading" variant="heading" className="shrink grow basis-24 py-1">
           {point.label}
         </AppText>
-        {point.archived ? (
-          <Badge label={describeArchival(point)} tone="muted" icon={Archive} />
-        ) : (
-          <GoalBadge standing={status.standing} />
-        )}
-        {status.latest && (
-          <AppText isNumeric variant="title">
-            {formatMeterValue(status.latest.value)}
-          </AppText>
-        )}
-        {log.job.status === 'active' && (
-          <View className="-mx-2.5">
-            <IconButton label={`Edit goal, ${point.label}`} icon={Pencil} surface="card" onPress={onEdit} />
-          </View>
-        )}
+        <View className="max-w-full flex-row flex-wrap items-center justify-end gap-x-2">
+          {' '}
+          {point.archived ? (
+            <Badge label={describeArchival(point)} tone="muted" icon={Archive} />
+          ) : (
+            <GoalBadge standing={status.standing} />
+          )}
+          {status.latest && (
+            <AppText isNumeric variant="title">
+              {formatMeterValue(status.latest.value)}
+            </AppText>
+          )}
+          {log.job.status === 'active' && (
+            <View className="-mx-2.5">
+              <IconButton label={`Edit goal, ${point.label}`} icon={Pencil} surface="card" onPress={onEdit} />
+            </View>
+          )}
+        </View>{' '}
       </View>
       <AppText variant="label" color="muted" className="-mt-1.5 pb-2">
         {compact([describeMaterial(point), trendText]).join('\n')}

@@ -8,6 +8,7 @@ import { HeaderTabs } from '@/components/shared/header-tabs';
 import { IconButton } from '@/components/shared/icon-button';
 import { MessagePanel } from '@/components/shared/message-panel';
 import { Screen } from '@/components/shared/screen';
+import { getRoomLabel } from '@/domain/log/descriptions';
 import type { JobLog } from '@/domain/log/job-log';
 import { formatCount } from '@/domain/units/numbers';
 
@@ -55,7 +56,7 @@ export function TrendsView({ log, pointId, onBack }: TrendsViewProps): ReactNode
   const SelectedView = VIEWS[viewKey];
   const roomOptions = [
     { value: null, label: 'All rooms' },
-    ...log.rooms.map((room) => ({ value: room.id, label: room.name })),
+    ...log.rooms.map((room) => ({ value: room.id, label: getRoomLabel(log, room) })),
   ];
   return (
     <Screen

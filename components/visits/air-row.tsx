@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -16,6 +17,7 @@ import { formatPropertyWithUnit } from '@/domain/units/air-properties';
 import { formatNumber } from '@/domain/units/numbers';
 import { UNITS } from '@/domain/units/units';
 import { useAnnouncement } from '@/hooks/use-announcement';
+import { useLayout } from '@/hooks/use-layout';
 import { useRowEditor } from '@/hooks/use-row-editor';
 import type { StackNavigation } from '@/types/navigation';
 import type { AirReading } from '@/types/records';
@@ -27,6 +29,7 @@ export function AirRow({ reading }: { reading: AirReading }): ReactNode {
   const navigation = useNavigation<StackNavigation>();
   const { unitSystem } = useSettings();
   const { log, editors, focusChain, readOnly } = useOpenVisit();
+  const { isLargeText } = useLayout();
   const { altitudeFt } = log.job;
   const editor = editors.getAirEditor(reading);
   const { values, focusedField, bindField, getFieldError } = useRowEditor(editor);
@@ -44,8 +47,8 @@ export function AirRow({ reading }: { reading: AirReading }): ReactNode {
   const sharedProps = { labelSuffix: label, focusChain, readOnly, keyboardNote: `${label}: ${resultText}` };
   return (
     <View>
-      <View className="flex-row flex-wrap items-center gap-x-2">
-        <AppText className="shrink grow basis-20">{label}</AppText>
+      <View className={clsx('flex-row items-center justify-between gap-x-2', isLargeText && 'flex-wrap')}>
+        <AppText className={isLargeText ? 'w-full' : 'min-w-24 flex-1'}>{label}</AppText>
         {!readOnly && (
           <InputKindDropdown
             kind={values.inputKind}

@@ -4,7 +4,7 @@ import { EQUIPMENT_TYPES } from '@/types/records';
 
 const AIR_FIELDS = ['dryBulbF', 'inputValue'];
 
-interface VisitField {
+export interface VisitField {
   focusKey: string;
   recordId: string;
   roomId: string | null;

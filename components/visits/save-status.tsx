@@ -7,11 +7,12 @@ import { AppText } from '@/components/shared/app-text';
 import { Button } from '@/components/shared/button';
 import { LeaveGuard } from '@/components/shared/leave-guard';
 import { Notice } from '@/components/shared/notice';
+import { SITE_LABEL } from '@/constants/labels';
 import { formatDate } from '@/domain/dates';
 import { useLayout } from '@/hooks/use-layout';
-import type { SaveStatus } from '@/services/autosave/autosaver';
+import { isSaveProblem, type SaveStatus } from '@/services/autosave/autosaver';
 
-import { useOpenVisit } from './visit-context';
+import { useOpenVisit, useUnsavedTabKeys } from './visit-context';
 
 const STATUS_LABELS: Record<SaveStatus, string> = {
   saved: 'Saved',
@@ -22,7 +23,6 @@ const STATUS_LABELS: Record<SaveStatus, string> = {
 
 const LEAVE_TEXT = {
   title: 'Leave with entries not saved?',
-  message: 'The fields marked “Not saved” will go back to their last saved values.',
   confirmLabel: 'Leave anyway',
   cancelLabel: 'Stay',
 };
@@ -31,7 +31,7 @@ export function VisitSubtitle(): ReactNode {
   const { visit, editors } = useOpenVisit();
   const { isLargeText, isNarrow } = useLayout();
   const status = useStore(editors.autosaver.status);
-  const hasProblem = status === 'failed' || status === 'rejected';
+  const hasProblem = isSaveProblem(status);
   return (
     <AppText variant="detail" color="onHeaderMuted">
       {!isLargeText && `${formatDate(visit.visitedAt, isNarrow ? 'day' : 'dayTime')} · `}
@@ -47,8 +47,13 @@ export function VisitSubtitle(): ReactNode {
 
 /** Offers a retry after a failed write, and warns before the screen is left with anything unsaved. */
 export function UnsavedEntriesGuard(): ReactNode {
-  const { autosaver } = useOpenVisit().editors;
+  const { log, editors } = useOpenVisit();
+  const { autosaver } = editors;
   const status = useStore(autosaver.status);
+  const tabNames = useUnsavedTabKeys().map(
+    (key) => log.rooms.find((room) => room.id === key)?.name ?? SITE_LABEL,
+  );
+  const message = `The fields marked “Not saved” in ${tabNames.join(', ')} will go back to their last saved values.`;
 
   async function canLeave(): Promise<boolean> {
     await autosaver.flushRows();
@@ -65,7 +70,7 @@ export function UnsavedEntriesGuard(): ReactNode {
           />
         </View>
       )}
-      <LeaveGuard isActive={status !== 'saved'} canLeave={canLeave} text={LEAVE_TEXT} />
+      <LeaveGuard isActive={status !== 'saved'} canLeave={canLeave} text={{ ...LEAVE_TEXT, message }} />
     </>
   );
 }

@@ -4,52 +4,23 @@ import { View } from 'react-native';
 import { Card } from '@/components/shared/card';
 import { FieldRow } from '@/components/shared/columns';
 import { DateTimeField } from '@/components/shared/date-time-field';
+import { FieldMessage } from '@/components/shared/field-frame';
 import { TextField } from '@/components/shared/text-field';
-import { useServices } from '@/contexts/services';
-import { formatDate, setWallClock } from '@/domain/dates';
-import { useFailureToast } from '@/hooks/use-failure-toast';
+import { createTimestamp, formatDate, setWallClock } from '@/domain/dates';
+import { describeImplausibleDate } from '@/domain/log/descriptions';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useRowEditor } from '@/hooks/use-row-editor';
-import { setVisitTime } from '@/services/visits';
 
 import { getFocusKey } from './field-order';
 import { useOpenVisit } from './visit-context';
 
 export function VisitDetailsCard(): ReactNode {
-  const services = useServices();
-  const showFailure = useFailureToast();
   const { visit, editors, focusChain, readOnly } = useOpenVisit();
   const { bindField, getFieldError } = useRowEditor(editors.getDetailsEditor(visit));
-  const { visitedAt } = visit;
-  const date = formatDate(visitedAt, 'isoDate');
-  const time = formatDate(visitedAt, 'isoTime');
-
-  function saveTime(nextDate: string, nextTime: string): void {
-    setVisitTime(services, visit.jobId, visit.id, setWallClock(visitedAt, nextDate, nextTime)).catch(
-      (error: unknown) => showFailure('Visit time not changed', error),
-    );
-  }
-
   return (
     <Card title="Visit" className="mb-2.5">
       <View className="gap-2.5">
-        <FieldRow>
-          <DateTimeField
-            label="Date"
-            mode="date"
-            value={date}
-            valueText={formatDate(visitedAt, 'date')}
-            onChange={(value) => saveTime(value, time)}
-            readOnly={readOnly}
-          />
-          <DateTimeField
-            label="Time"
-            mode="time"
-            value={time}
-            valueText={formatDate(visitedAt, 'time')}
-            onChange={(value) => saveTime(date, value)}
-            readOnly={readOnly}
-          />
-        </FieldRow>
+        <VisitTimeFields />
         <TextField
           label="Technician"
           autoCapitalize="words"
@@ -69,5 +40,47 @@ export function VisitDetailsCard(): ReactNode {
         />
       </View>
     </Card>
+  );
+}
+
+function VisitTimeFields(): ReactNode {
+  const { log, visit, editors, readOnly } = useOpenVisit();
+  const editor = editors.getTimeEditor(visit);
+  const { values, getFieldError } = useRowEditor(editor);
+  const { visitedAt } = values;
+  const date = formatDate(visitedAt, 'isoDate');
+  const time = formatDate(visitedAt, 'isoTime');
+  const error = getFieldError('visitedAt');
+  const message = error ?? describeImplausibleDate(visitedAt, log.job.lossDate, createTimestamp(new Date()));
+  useAnnouncement(message);
+
+  function saveTime(nextDate: string, nextTime: string): void {
+    editor.replaceValues({ visitedAt: setWallClock(visitedAt, nextDate, nextTime) });
+  }
+
+  return (
+    <View>
+      <FieldRow>
+        <DateTimeField
+          label="Date"
+          mode="date"
+          value={date}
+          valueText={formatDate(visitedAt, 'date')}
+          onChange={(value) => saveTime(value, time)}
+          isInvalid={error !== null}
+          readOnly={readOnly}
+        />
+        <DateTimeField
+          label="Time"
+          mode="time"
+          value={time}
+          valueText={formatDate(visitedAt, 'time')}
+          onChange={(value) => saveTime(date, value)}
+          isInvalid={error !== null}
+          readOnly={readOnly}
+        />
+      </FieldRow>
+      <FieldMessage message={message} />
+    </View>
   );
 }

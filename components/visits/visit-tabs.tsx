@@ -2,8 +2,12 @@ import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
 import { HeaderTabs } from '@/components/shared/header-tabs';
+import { SITE_LABEL } from '@/constants/labels';
 import { useServices } from '@/contexts/services';
+import { getRoomLabel } from '@/domain/log/descriptions';
 import { countFilledRows, type VisitLayout } from '@/domain/log/visit-layout';
+
+import { useOpenVisit, useUnsavedTabKeys } from './visit-context';
 
 interface VisitTabsProps {
   layout: VisitLayout;
@@ -14,11 +18,17 @@ interface VisitTabsProps {
 /** Subscribes to the stored records itself, so that a save updates the counts and not the whole screen. */
 export function VisitTabs({ layout, selectedRoomId, onSelect }: VisitTabsProps): ReactNode {
   const records = useStore(useServices().jobStore.cache, (cache) => cache[layout.visit.jobId]);
-  const tabs = (records ? countFilledRows(layout, records) : []).map(({ room, filledCount, rowCount }) => ({
-    key: room?.id ?? null,
-    label: room?.name ?? 'Site',
-    suffix: filledCount === rowCount ? '✓' : `${filledCount}/${rowCount}`,
-    spokenSuffix: `${filledCount}/${rowCount} filled in`,
-  }));
+  const { log } = useOpenVisit();
+  const unsavedKeys = useUnsavedTabKeys();
+  const tabs = (records ? countFilledRows(layout, records) : []).map(({ room, filledCount, rowCount }) => {
+    const tab = { key: room?.id ?? null, label: room ? getRoomLabel(log, room) : SITE_LABEL };
+    if (unsavedKeys.includes(tab.key)) return { ...tab, suffix: '· Not saved', spokenSuffix: 'not saved' };
+    const countText = `${filledCount}/${rowCount}`;
+    return {
+      ...tab,
+      suffix: filledCount === rowCount ? '✓' : countText,
+      spokenSuffix: `${countText} filled in`,
+    };
+  });
   return <HeaderTabs tabs={tabs} selectedKey={selectedRoomId} onSelect={onSelect} />;
 }

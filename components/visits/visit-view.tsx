@@ -7,6 +7,7 @@ import { Button } from '@/components/shared/button';
 import { DeleteButton } from '@/components/shared/delete-button';
 import { Screen } from '@/components/shared/screen';
 import { useServices } from '@/contexts/services';
+import { getRoomLabel } from '@/domain/log/descriptions';
 import type { JobLog } from '@/domain/log/job-log';
 import { countRecordedReadings, selectVisitRows } from '@/domain/log/reading-rows';
 import { buildVisitLayout } from '@/domain/log/visit-layout';
@@ -27,15 +28,22 @@ interface VisitViewProps {
   visit: Visit;
   /** Null for the Site tab. */
   roomId: string | null;
-  onSelectRoom: (roomId: string | null) => void;
+  revealedRecordId: string | undefined;
+  onSelectRoom: (roomId: string | null, revealedRecordId?: string) => void;
   onClose: () => void;
 }
 
-export function VisitView({ log, visit, roomId, onSelectRoom, onClose }: VisitViewProps): ReactNode {
+export function VisitView({
+  log,
+  visit,
+  roomId,
+  revealedRecordId,
+  onSelectRoom,
+  onClose,
+}: VisitViewProps): ReactNode {
   const editors = useVisitEditors(log.job);
   const readOnly = log.job.status === 'complete';
   const [isAddingPhoto, setIsAddingPhoto] = useState(false);
-  const [revealedRecordId, setRevealedRecordId] = useState<string>();
 
   const layout = useMemo(() => buildVisitLayout(log, visit), [log, visit]);
   const fields = useMemo(() => listVisitFields(layout), [layout]);
@@ -43,15 +51,14 @@ export function VisitView({ log, visit, roomId, onSelectRoom, onClose }: VisitVi
   const revealField = useCallback(
     (focusKey: string) => {
       const field = fields.find((candidate) => candidate.focusKey === focusKey);
-      onSelectRoom(field?.roomId ?? null);
-      setRevealedRecordId(field?.recordId);
+      onSelectRoom(field?.roomId ?? null, field?.recordId);
     },
     [fields, onSelectRoom],
   );
   const focusChain = useFocusChain(focusKeys, revealField);
   const openVisit = useMemo(
-    () => ({ log, visit, editors, focusChain, readOnly }),
-    [log, visit, editors, focusChain, readOnly],
+    () => ({ log, visit, fields, editors, focusChain, readOnly }),
+    [log, visit, fields, editors, focusChain, readOnly],
   );
 
   const roomIndex = layout.rooms.findIndex(({ room }) => room.id === roomId);
@@ -79,7 +86,7 @@ export function VisitView({ log, visit, roomId, onSelectRoom, onClose }: VisitVi
             <Button label="Photo" icon={Camera} variant="secondary" onPress={() => setIsAddingPhoto(true)} />
           )}
           <Button
-            label={nextRoom ? `Next: ${nextRoom.name}` : 'Finish visit'}
+            label={nextRoom ? `Next: ${getRoomLabel(log, nextRoom)}` : 'Finish visit'}
             onPress={nextRoom ? () => onSelectRoom(nextRoom.id) : onClose}
             isSingleLine={nextRoom !== undefined}
             className="flex-1"

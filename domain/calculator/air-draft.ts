@@ -54,6 +54,9 @@ export function convertAirDraft(
     altitudeFt,
     unitSystem: draft.unitSystem,
   };
+  // With nothing to convert, the number was probably typed before its kind was chosen.
+  if (unitSystem === draft.unitSystem && !getAirCondition(exact.values, altitudeFt))
+    return { ...draft, kind, exact: null };
   const converted = formatExactAir(exact, kind, unitSystem);
   return {
     ...converted,

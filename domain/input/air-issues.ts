@@ -9,7 +9,7 @@ import {
   convertToVaporPressure,
   getSecondInputRange,
 } from '@/domain/psychrometrics/engine';
-import { formatRoundedEntry, getInputUnit, UNITS } from '@/domain/units/units';
+import { convertToDisplay, formatRoundedEntry, getInputUnit, UNITS } from '@/domain/units/units';
 import type { InputKind, UnitSystem } from '@/types/records';
 
 import { formatRange } from './number-rules';
@@ -21,7 +21,8 @@ export function findDryBulbIssue(dryBulbF: number | null, unitSystem: UnitSystem
     return null;
   return {
     message: `Dry bulb must be ${formatRange(DRY_BULB_RANGE_F, UNITS[unitSystem].temperature, 0)}`,
-    isProvisional: dryBulbF < DRY_BULB_RANGE_F.min,
+    isProvisional:
+      dryBulbF < DRY_BULB_RANGE_F.min && convertToDisplay(dryBulbF, UNITS[unitSystem].temperature) >= 0,
   };
 }
 

@@ -27,6 +27,14 @@ const SINGLE_GROUP = /^[1-9]\d{0,2}([.,])\d{3}$/;
 const GROUPED_NUMBER = /^[1-9]\d{0,2}([., '’])\d{3}(\1\d{3})*((?!\1)[.,]\d*)?$/;
 const UNFINISHED_NUMBER = /^[.,]?$/;
 
+/** Other ways that people write a unit, in lower case. */
+const UNIT_SPELLINGS: Record<string, string[]> = {
+  '°f': ['°', 'f'],
+  '°c': ['°', 'c'],
+  '%': ['%rh', '%mc'],
+  ft: ["'", '’'],
+};
+
 export function rejectNumber(message: string, isProvisional: boolean = false): ParsedNumber {
   return { value: null, issue: { message, isProvisional } };
 }
@@ -66,11 +74,11 @@ function removeSign(text: string): string {
   return text.replace(/^[-−–+]/, '');
 }
 
-/** Removes `unitSymbol` from the end; `°F` also matches a bare `°` or `F`. */
+/** Removes `unitSymbol` from the end, in any of its spellings. */
 function removeUnit(text: string, unitSymbol: string): string {
   const suffix = /[^\d.,]*$/.exec(text)?.[0] ?? '';
   const typedUnit = suffix.replaceAll(' ', '').toLowerCase();
   const symbol = unitSymbol.toLowerCase();
-  const acceptedUnits = symbol.startsWith('°') ? [symbol, '°', symbol.slice(1)] : [symbol];
+  const acceptedUnits = [symbol, ...(UNIT_SPELLINGS[symbol] ?? [])];
   return acceptedUnits.includes(typedUnit) ? text.slice(0, text.length - suffix.length) : text;
 }

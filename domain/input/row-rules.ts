@@ -25,6 +25,7 @@ export interface RowRules<Values> {
 
 export type MoistureValues = Pick<MoistureReading, 'value'>;
 export type EquipmentValues = Record<EquipmentType, number | null>;
+export type VisitTimeValues = Pick<Visit, 'visitedAt'>;
 export type VisitDetailValues = Pick<Visit, 'technician' | 'notes'>;
 
 type FieldParser<Field, Value> = (text: string, field: Field) => { value: Value; issue: FieldIssue | null };
@@ -76,3 +77,9 @@ export const visitDetailRules: RowRules<VisitDetailValues> = {
   ...createIndependentRules(parseVisitDetail),
   keepsLastValidText: true,
 };
+
+/** A time comes from a picker, so every value is valid. */
+export const visitTimeRules: RowRules<VisitTimeValues> = createIndependentRules((value) => ({
+  value,
+  issue: null,
+}));

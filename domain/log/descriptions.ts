@@ -1,9 +1,9 @@
 /** Short descriptions of rooms and points, shared by screens and reports. */
 import { METER_MODE_LABELS, NO_VALUE } from '@/constants/labels';
-import { formatDate } from '@/domain/dates';
+import { countCalendarDays, formatDate, getEpochMs } from '@/domain/dates';
 import { formatCount, formatGroupedNumber, roundNumber } from '@/domain/units/numbers';
 import { convertToDisplay, formatEntry, UNITS } from '@/domain/units/units';
-import type { MoisturePoint, Room, UnitSystem, Visit } from '@/types/records';
+import type { CalendarDate, MoisturePoint, Room, Timestamp, UnitSystem, Visit } from '@/types/records';
 
 import type { StandingCounts } from './goals';
 import type { JobLog } from './job-log';
@@ -40,4 +40,23 @@ export function describeVisit(visit: Visit): string {
 
 export function getZoneName(log: JobLog, room: Room): string {
   return log.zones.find((zone) => zone.id === room.zoneId)?.name ?? '';
+}
+
+/** Why a visit's date is probably mistyped; null when it is plausible. */
+export function describeImplausibleDate(
+  visitedAt: Timestamp,
+  lossDate: CalendarDate,
+  now: Timestamp,
+): string | null {
+  const dateText = formatDate(visitedAt, 'date');
+  if (countCalendarDays(lossDate, visitedAt) < 0)
+    return `${dateText} is before the loss date, ${formatDate(lossDate, 'date')}`;
+  const isOnLaterDay = getEpochMs(visitedAt) > getEpochMs(now) && countCalendarDays(now, visitedAt) > 0;
+  return isOnLaterDay ? `${dateText} is in the future` : null;
+}
+
+/** The room's name, with its zone when another room has the same name. */
+export function getRoomLabel(log: JobLog, room: Room): string {
+  const isNameShared = log.rooms.some((other) => other.id !== room.id && other.name === room.name);
+  return isNameShared ? `${room.name} (${getZoneName(log, room)})` : room.name;
 }

@@ -11,13 +11,23 @@ export function listMissedDays(visits: Visit[]): CalendarDate[] {
   return listCalendarDates(firstDate, lastDate).filter((date) => !visitedDates.has(date));
 }
 
-/** Sorted dates as runs of consecutive days: `['Aug 12', 'Aug 15 to Aug 17']`. */
-export function formatDateRuns(dates: CalendarDate[]): string[] {
-  const runs: { first: CalendarDate; last: CalendarDate }[] = [];
+interface DateRun {
+  first: CalendarDate;
+  last: CalendarDate;
+}
+
+/** Sorted dates as runs of consecutive days. */
+export function groupDateRuns(dates: CalendarDate[]): DateRun[] {
+  const runs: DateRun[] = [];
   for (const date of dates) {
     const run = runs.at(-1);
     if (run && countCalendarDays(run.last, date) === 1) run.last = date;
     else runs.push({ first: date, last: date });
   }
-  return runs.map(({ first, last }) => formatDateSpan(first, last));
+  return runs;
+}
+
+/** `['Aug 12', 'Aug 15 to Aug 17']`. */
+export function formatDateRuns(dates: CalendarDate[]): string[] {
+  return groupDateRuns(dates).map(({ first, last }) => formatDateSpan(first, last));
 }

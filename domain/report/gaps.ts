@@ -1,13 +1,15 @@
 /** The omissions that a reader of the report would notice. None of them blocks an export. */
 import { compact } from 'es-toolkit';
 
-import { formatDate } from '@/domain/dates';
+import { SITE_LABEL } from '@/constants/labels';
+import { formatDate, formatDateSpan } from '@/domain/dates';
+import { describeImplausibleDate, getRoomLabel } from '@/domain/log/descriptions';
 import { findLatestCount } from '@/domain/log/equipment';
 import type { JobLog } from '@/domain/log/job-log';
-import { formatDateRuns, listMissedDays } from '@/domain/log/missed-days';
+import { groupDateRuns, listMissedDays } from '@/domain/log/missed-days';
 import { buildVisitLayout, type VisitRoom } from '@/domain/log/visit-layout';
 import { formatCount } from '@/domain/units/numbers';
-import { type AirReading, EQUIPMENT_TYPES, type Visit } from '@/types/records';
+import { type AirReading, type CalendarDate, EQUIPMENT_TYPES, type Visit } from '@/types/records';
 
 import type { Report } from './report';
 
@@ -15,22 +17,40 @@ export interface Gap {
   key: string;
   title: string;
   detail: string;
-  /** The visit tab where it is mended; null for a missed day, which is mended by adding a visit. */
-  location: { visitId: string; roomId: string | null } | null;
+  /** Where it is fixed: at a record on a visit's tab, or by adding a visit on a missed date. */
+  target: { visitId: string; roomId: string | null; recordId?: string } | { missedDate: CalendarDate };
 }
 
-export function listGaps({ log, periodLog }: Report): Gap[] {
-  const missedDayGaps = formatDateRuns(listMissedDays(periodLog.visits)).map((days) => ({
-    key: days,
-    title: `No visit: ${days}`,
-    detail: 'If a visit was made, add it and set its date',
-    location: null,
+export function listGaps(report: Report): Gap[] {
+  const { log, periodLog } = report;
+  const missedDayGaps = groupDateRuns(listMissedDays(periodLog.visits)).map(({ first, last }) => ({
+    key: first,
+    title: `No visit: ${formatDateSpan(first, last)}`,
+    detail: 'If a visit was made, add it',
+    target: { missedDate: first },
   }));
   return [
+    ...listImplausibleDates(report),
     ...missedDayGaps,
     ...listUncountedEquipment(periodLog),
     ...log.visits.flatMap((visit) => listVisitBlanks(log, visit)),
   ];
+}
+
+function listImplausibleDates({ log, preparedAt }: Report): Gap[] {
+  return log.visits.flatMap((visit) => {
+    const detail = describeImplausibleDate(visit.visitedAt, log.job.lossDate, preparedAt);
+    return detail
+      ? [
+          {
+            key: visit.id,
+            title: `Check the date of visit ${visit.seq}`,
+            detail,
+            target: { visitId: visit.id, roomId: null },
+          },
+        ]
+      : [];
+  });
 }
 
 /** Rooms whose last count had equipment running and whose later counts are blank: those days are not claimed. */
@@ -47,18 +67,22 @@ function listUncountedEquipment(periodLog: JobLog): Gap[] {
     )
     .map((room) => ({
       key: room.id,
-      title: `${room.name}: latest equipment count is blank`,
+      title: `${getRoomLabel(periodLog, room)}: latest equipment count is blank`,
       detail: 'Days after the last count add no unit-days',
-      location: { visitId: lastVisit.id, roomId: room.id },
+      target: {
+        visitId: lastVisit.id,
+        roomId: room.id,
+        recordId: periodLog.getEquipmentCount(lastVisit.id, room.id)?.id,
+      },
     }));
 }
 
 function listVisitBlanks(log: JobLog, visit: Visit): Gap[] {
   const layout = buildVisitLayout(log, visit);
   const sections = [
-    { name: 'Site', roomId: null, blanks: compact([describeBlankAir(layout.siteAir)]) },
+    { name: SITE_LABEL, roomId: null, blanks: compact([describeBlankAir(layout.siteAir)]) },
     ...layout.rooms.map((visitRoom) => ({
-      name: visitRoom.room.name,
+      name: getRoomLabel(log, visitRoom.room),
       roomId: visitRoom.room.id,
       blanks: describeRoomBlanks(visitRoom),
     })),
@@ -69,7 +93,7 @@ function listVisitBlanks(log: JobLog, visit: Visit): Gap[] {
       key: `${visit.id}:${roomId}`,
       title: `${name}, visit ${visit.seq} (${formatDate(visit.visitedAt, 'day')})`,
       detail: `Blank: ${blanks.join(', ')}`,
-      location: { visitId: visit.id, roomId },
+      target: { visitId: visit.id, roomId },
     }));
 }
 

@@ -1,5 +1,6 @@
 /** The Overview's counts and facts. They state what the log shows, with no forecast or verdict. */
 import { formatDate } from '@/domain/dates';
+import { getRoomLabel } from '@/domain/log/descriptions';
 import { findLatestCount } from '@/domain/log/equipment';
 import {
   countPointStandings,
@@ -42,7 +43,7 @@ export function listFacts(log: JobLog, rooms: Room[]): Fact[] {
   const trends = rooms.flatMap((room) =>
     listPointTrends(log, room.id)
       .filter(({ point }) => !point.archived)
-      .map((trend) => ({ ...trend, name: `${room.name}, ${trend.point.label}` })),
+      .map((trend) => ({ ...trend, name: `${getRoomLabel(log, room)}, ${trend.point.label}` })),
   );
   const missedDays = listMissedDays(log.visits);
   const flatOrRising = trends.flatMap(({ name, status }) =>
@@ -66,7 +67,7 @@ export function listFacts(log: JobLog, rooms: Room[]): Fact[] {
     },
     {
       title: `${formatCount(equippedRooms.length, 'room')} with every point at goal and equipment still logged`,
-      items: equippedRooms.map((room) => room.name),
+      items: equippedRooms.map((room) => getRoomLabel(log, room)),
     },
   ];
   return facts.filter((fact) => fact.items.length > 0);

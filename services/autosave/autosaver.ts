@@ -10,13 +10,19 @@ export const AUTOSAVE_DELAY_MS = 300;
 const STATUS_PRIORITY = ['failed', 'rejected', 'saving', 'saved'] as const;
 export type SaveStatus = (typeof STATUS_PRIORITY)[number];
 
+export function isSaveProblem(status: SaveStatus): boolean {
+  return status === 'failed' || status === 'rejected';
+}
+
 export interface AutosavedRow {
+  readonly recordId: string;
   getStatus(): SaveStatus;
   saveValues(): Promise<void>;
 }
 
 export class Autosaver {
   readonly status: StoreApi<SaveStatus> = createStore<SaveStatus>(() => 'saved');
+  readonly problemRecordIds: StoreApi<string[]> = createStore<string[]>(() => []);
   /** In order of first edit. */
   private readonly unsavedRows = new Set<AutosavedRow>();
   private readonly enqueueTask = createTaskQueue();
@@ -61,5 +67,10 @@ export class Autosaver {
     // A row edited back to its old value looks saved while the write of the new value is still running.
     if (this.isWriting) statuses.push('saving');
     this.status.setState(STATUS_PRIORITY.find((status) => statuses.includes(status)) ?? 'saved');
+    const problemRows = [...this.unsavedRows].filter((row) => isSaveProblem(row.getStatus()));
+    this.problemRecordIds.setState(
+      problemRows.map((row) => row.recordId),
+      true,
+    );
   }
 }

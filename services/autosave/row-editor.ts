@@ -19,6 +19,7 @@ export class RowEditor<Values extends object> implements AutosavedRow {
   readonly state: StoreApi<RowState<Values>>;
 
   constructor(
+    readonly recordId: string,
     storedValues: Values,
     readonly rules: RowRules<Values>,
     private readonly writeValues: (values: Values) => Promise<void>,
@@ -44,16 +45,16 @@ export class RowEditor<Values extends object> implements AutosavedRow {
 
   /** Ends the current edit: accepted values become the baseline and are saved now. */
   commitEdit(): void {
-    const { values, texts, issues } = this.state.getState();
+    const { values, texts } = this.state.getState();
     if (Object.keys(texts).length === 0) return;
-    const rejectedTexts = pickBy(texts, (_text, field) => field in issues);
-    this.state.setState({ baseline: values, texts: rejectedTexts });
+    this.state.setState({ baseline: values, texts: this.getRejectedTexts() });
     void this.autosaver.flushRows();
   }
 
-  /** Replaces the values by other means than typing, and drops any typed text. */
+  /** Replaces the values by other means than typing, and reads any rejected text again against them. */
   replaceValues(values: Values): void {
-    this.state.setState({ values, baseline: values, texts: {}, issues: {} });
+    const texts = this.getRejectedTexts();
+    this.state.setState({ baseline: values, texts, ...this.rules.resolveTexts(values, texts) });
     this.autosaver.scheduleSave(this);
   }
 
@@ -74,6 +75,11 @@ export class RowEditor<Values extends object> implements AutosavedRow {
       this.state.setState({ hasWriteFailed: true });
       throw error;
     }
+  }
+
+  private getRejectedTexts(): FieldTexts<Values> {
+    const { texts, issues } = this.state.getState();
+    return pickBy(texts, (_text, field) => field in issues);
   }
 
   private hasUnsavedValues(): boolean {

@@ -10,6 +10,8 @@ import {
   type RowRules,
   visitDetailRules,
   type VisitDetailValues,
+  visitTimeRules,
+  type VisitTimeValues,
 } from '@/domain/input/row-rules';
 import type { AirValues } from '@/domain/log/air';
 import type { Services } from '@/services/container';
@@ -19,6 +21,7 @@ import {
   saveMoistureReading,
   saveVisitDetails,
 } from '@/services/readings';
+import { setVisitTime } from '@/services/visits';
 import { EQUIPMENT_TYPES, type Job } from '@/types/records';
 
 import { Autosaver } from './autosaver';
@@ -32,6 +35,7 @@ export interface VisitEditors {
   getMoistureEditor: EditorGetter<MoistureValues>;
   getEquipmentEditor: EditorGetter<EquipmentValues>;
   getDetailsEditor: EditorGetter<VisitDetailValues>;
+  getTimeEditor: EditorGetter<VisitTimeValues>;
 }
 
 export function createVisitEditors(
@@ -49,6 +53,7 @@ export function createVisitEditors(
   ): EditorGetter<Values> {
     const createEditor: EditorGetter<Values> = (record) =>
       new RowEditor(
+        record.id,
         selectValues(record),
         rules,
         (values) => save(services, job.id, record.id, values),
@@ -73,6 +78,11 @@ export function createVisitEditors(
       (record) => pick(record, EQUIPMENT_TYPES),
       equipmentRowRules,
       saveEquipmentCount,
+    ),
+    getTimeEditor: createEditorGetter(
+      (record) => pick(record, ['visitedAt']),
+      visitTimeRules,
+      (_services, jobId, id, { visitedAt }) => setVisitTime(services, jobId, id, visitedAt),
     ),
     getDetailsEditor: createEditorGetter(
       (record) => pick(record, ['technician', 'notes']),

@@ -51,7 +51,7 @@ test.describe('on the winter sample’s Export screen', () => {
     await app.selectOption('Choose visits');
     await app.getControl('checkbox', 'Visit 6').click();
     const [summary] = await readPdfPages(await app.shareFile('PDF'));
-    expect(summary).toContain('5 of 6, Dec 28 to Jan 2');
+    expect(summary).toContain('5 of 6, Dec 28, 2026 to Jan 2, 2027');
   });
 
   test('a gap leads to its field, and goes when that is filled in', async ({ app }) => {
@@ -60,6 +60,11 @@ test.describe('on the winter sample’s Export screen', () => {
     await app.pressButtons('Back');
     await app.getButton('Share PDF').waitFor();
     await expect(app.getButton('Laundry, visit 2 (Dec 29)')).toBeHidden();
+  });
+
+  test('a missed day leads to a new visit on that day', async ({ app }) => {
+    await app.pressButtons('No visit: Dec 31', 'Add visit');
+    await expect(app.getField('Date')).toHaveValue('2026-12-31');
   });
 
   test('a failed print says why and can be retried', async ({ app, page }) => {

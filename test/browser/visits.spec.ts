@@ -131,6 +131,12 @@ test.describe('in a room at 5,280 ft', () => {
     await expect(app.getText('Not saved. RH must be 0 to 100 %')).toBeVisible();
   });
 
+  test('a tab says when one of its fields is not saved', async ({ app }) => {
+    await app.fillFields({ 'Point 0': '1,200' });
+    await app.selectTab('Site');
+    await expect(app.getControl('tab', 'Room 0')).toContainText('Not saved');
+  });
+
   test('a point can be added without leaving the visit', async ({ app }) => {
     await app.fillFields({ 'Point 0': '17' });
     await app.addPoint('Ceiling', '10');

@@ -12,7 +12,7 @@ import { appendNote, arrangeColumns, type Block, createHeadingBlock, getGridColu
 import { renderScene } from './svg';
 import { type Box, layOutText } from './text';
 
-const CHART_HEIGHT = 170;
+const CHART_HEIGHT = 146;
 const LEGEND_COLUMN_COUNT = 4;
 const SWATCH_GAP = 6;
 

@@ -23,7 +23,7 @@ import { layOutText } from './text';
 import { createWideTableBlocks, listVisitTitles } from './wide-table';
 
 const CHARTS_PER_ROW = 3;
-const CHART_HEIGHT = 92;
+const CHART_HEIGHT = 88;
 
 export function createMoistureBlocks(report: Report, points: MoisturePoint[], width: number): Block[] {
   const heading = createHeadingBlock('Moisture readings', width);
@@ -75,6 +75,7 @@ function createReadingTableBlocks(
     '✓ at or below the goal set by the crew',
     `${NO_VALUE} no reading`,
     hasAbsences && `${NOT_APPLICABLE} not part of that visit`,
+    historyLog.visits.length > log.visits.length && 'Status also counts earlier visits that are not shown',
   ]);
   return appendNote(table, key.join(' · '), width);
 }
