@@ -28,6 +28,11 @@ export const INPUT_KIND_LABELS: Record<InputKind, string> = {
 
 export const INPUT_KIND_SHORT_LABELS: Record<InputKind, string> = { ...INPUT_KIND_LABELS, rh: 'RH' };
 
+export const INPUT_KIND_NARROW_LABELS: Record<InputKind, string> = {
+  ...INPUT_KIND_SHORT_LABELS,
+  humRatio: 'Hum. ratio',
+};
+
 export const AIR_LOCATION_LABELS: Record<AirLocation, string> = {
   outside: 'Outside',
   unaffected: 'Unaffected',

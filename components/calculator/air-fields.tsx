@@ -5,9 +5,10 @@ import { AppText } from '@/components/shared/app-text';
 import { createOptions } from '@/components/shared/choice-group';
 import { Dropdown } from '@/components/shared/dropdown';
 import { NumberField } from '@/components/shared/number-field';
-import { INPUT_KIND_LABELS, INPUT_KIND_SHORT_LABELS } from '@/constants/labels';
+import { INPUT_KIND_LABELS, INPUT_KIND_NARROW_LABELS, INPUT_KIND_SHORT_LABELS } from '@/constants/labels';
 import { useSettings } from '@/contexts/settings';
 import { getInputUnit, UNITS } from '@/domain/units/units';
+import { useLayout } from '@/hooks/use-layout';
 import { INPUT_KINDS, type InputKind } from '@/types/records';
 
 type FieldProps = Omit<ComponentProps<typeof NumberField>, 'label' | 'unit'>;
@@ -44,7 +45,7 @@ export function InputKindDropdown({
   sheetMessage,
   onChange,
 }: InputKindDropdownProps): ReactNode {
-  const label = INPUT_KIND_SHORT_LABELS[kind];
+  const label = (useLayout().isNarrow ? INPUT_KIND_NARROW_LABELS : INPUT_KIND_SHORT_LABELS)[kind];
   return (
     <Dropdown
       label={`${label}, second input, ${airName}`}

@@ -6,7 +6,7 @@ import { Card } from '@/components/shared/card';
 import { ChoiceGroup, createOptions } from '@/components/shared/choice-group';
 import { FieldRow } from '@/components/shared/columns';
 import { FieldMessage } from '@/components/shared/field-frame';
-import { INPUT_KIND_SHORT_LABELS } from '@/constants/labels';
+import { INPUT_KIND_NARROW_LABELS, INPUT_KIND_SHORT_LABELS } from '@/constants/labels';
 import type { AirInput } from '@/hooks/use-air-input';
 import { useFocusChain } from '@/hooks/use-focus-chain';
 import { useLayout } from '@/hooks/use-layout';
@@ -17,10 +17,7 @@ import { bindAirField, getFirstIssue } from './bind-air-field';
 
 const FOCUS_ORDER = ['dryBulb', 'value'];
 const KIND_OPTIONS = createOptions(INPUT_KINDS, INPUT_KIND_SHORT_LABELS);
-const NARROW_KIND_OPTIONS = createOptions(INPUT_KINDS, {
-  ...INPUT_KIND_SHORT_LABELS,
-  humRatio: 'Hum. ratio',
-});
+const NARROW_KIND_OPTIONS = createOptions(INPUT_KINDS, INPUT_KIND_NARROW_LABELS);
 
 export function InputsCard({ input, keyboardNote }: { input: AirInput; keyboardNote?: string }): ReactNode {
   const sharedProps = { focusChain: useFocusChain(FOCUS_ORDER), keyboardNote };

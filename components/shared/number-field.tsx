@@ -113,7 +113,11 @@ export function NumberField(props: NumberFieldProps): ReactNode {
           </View>
         </View>
         {hasSignButton && (
-          <Touchable aria-label={`Plus or minus, ${name}`} onPress={handleSignPress} className="w-12 p-1">
+          <Touchable
+            aria-label={`Plus or minus, ${name}`}
+            onPress={handleSignPress}
+            className={clsx('w-12 p-1', isUnitInLabel && '-ml-3.5 pl-3.5')}
+          >
             <View className="flex-1 items-center justify-center rounded-sm bg-action-soft">
               <Icon glyph={Diff} color="action" size={18} />
             </View>

@@ -1,12 +1,14 @@
 /** Tables as one block per row, with the header repeated after every page break. */
 import { clsx } from 'clsx';
-import { zip } from 'es-toolkit';
+import { sumBy, zip } from 'es-toolkit';
 
 import type { Block } from './blocks';
 import { type Box, layOutText, measureText, type TextStyleName } from './text';
 
 export const CELL_PADDING = 4;
 const RULE_WIDTH = 1;
+/** A table this short moves to the next page whole. */
+const MAX_UNBROKEN_HEIGHT = 150;
 
 export interface TableColumn {
   title: string;
@@ -20,13 +22,15 @@ export type Cell = string | { text: string; isBold?: boolean; isAtGoal?: boolean
 
 export function createTableBlocks(columns: TableColumn[], rows: Cell[][]): Block[] {
   const header = layOutTableHeader(columns);
+  const rowBoxes = rows.map((cells) => layOutTableRow(columns, cells));
+  const isUnbroken = sumBy(rowBoxes, (box) => box.height) <= MAX_UNBROKEN_HEIGHT;
   return [
     { ...header, keepsWithNext: true },
-    ...rows.map((cells, index) => ({
-      ...layOutTableRow(columns, cells),
+    ...rowBoxes.map((box, index) => ({
+      ...box,
       continuationHeader: header,
       // A page break leaves at least two rows on each side.
-      keepsWithNext: rows.length > 1 && (index === 0 || index === rows.length - 2),
+      keepsWithNext: index < rows.length - 1 && (isUnbroken || index === 0 || index === rows.length - 2),
     })),
   ];
 }
