@@ -1,5 +1,5 @@
 /** One set of calculator inputs and the condition that they describe. */
-import { useCallback, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 
 import { useSettings } from '@/contexts/settings';
 import {
@@ -21,6 +21,7 @@ export interface AirInput {
   kind: InputKind;
   values: AirValues;
   condition: Condition | null;
+  isFocused: boolean;
   /** An issue is provisional only while the user is typing in a field that can resolve it. */
   issues: Record<AirField, FieldIssue | null>;
   setText(field: AirField, text: string): void;
@@ -33,9 +34,6 @@ export function useAirInput(initialValues: AirValues, altitudeFt: number): AirIn
   const [storedDraft, setDraft] = useState(() => createAirDraft(initialValues, unitSystem, altitudeFt));
   const [focusedField, trackFocus] = useFocusedField<AirField>();
 
-  const draft = convertAirDraft(storedDraft, storedDraft.kind, unitSystem, altitudeFt);
-  const { values, condition, issues } = evaluateAirDraft(draft, altitudeFt);
-  const isTypingDryBulb = focusedField === 'dryBulb';
   const setKind = useCallback(
     (kind: InputKind) =>
       setDraft((current) => {
@@ -45,23 +43,29 @@ export function useAirInput(initialValues: AirValues, altitudeFt: number): AirIn
     [unitSystem, altitudeFt],
   );
 
-  return {
-    texts: draft.texts,
-    kind: draft.kind,
-    values,
-    condition,
-    issues: {
-      dryBulb: issues.dryBulb && {
-        ...issues.dryBulb,
-        isProvisional: isTypingDryBulb && issues.dryBulb.isProvisional,
+  return useMemo(() => {
+    const draft = convertAirDraft(storedDraft, storedDraft.kind, unitSystem, altitudeFt);
+    const { values, condition, issues } = evaluateAirDraft(draft, altitudeFt);
+    const isTypingDryBulb = focusedField === 'dryBulb';
+    return {
+      texts: draft.texts,
+      kind: draft.kind,
+      values,
+      condition,
+      isFocused: focusedField !== null,
+      issues: {
+        dryBulb: issues.dryBulb && {
+          ...issues.dryBulb,
+          isProvisional: isTypingDryBulb && issues.dryBulb.isProvisional,
+        },
+        value: issues.value && {
+          ...issues.value,
+          isProvisional: isTypingDryBulb || (focusedField === 'value' && issues.value.isProvisional),
+        },
       },
-      value: issues.value && {
-        ...issues.value,
-        isProvisional: isTypingDryBulb || (focusedField === 'value' && issues.value.isProvisional),
-      },
-    },
-    setText: (field, text) => setDraft(editAirDraft(draft, field, text)),
-    setKind,
-    setFocus: trackFocus,
-  };
+      setText: (field, text) => setDraft(editAirDraft(draft, field, text)),
+      setKind,
+      setFocus: trackFocus,
+    };
+  }, [storedDraft, unitSystem, altitudeFt, focusedField, setKind, trackFocus]);
 }

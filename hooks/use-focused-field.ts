@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 
 /** Tracks which of a group's fields has focus, whichever order their blur and focus events arrive in. */
 export function useFocusedField<Field>(): [
@@ -6,9 +6,9 @@ export function useFocusedField<Field>(): [
   trackFocus: (field: Field, isFocused: boolean) => void,
 ] {
   const [focusedField, setFocusedField] = useState<Field | null>(null);
-  function trackFocus(field: Field, isFocused: boolean): void {
+  const trackFocus = useCallback((field: Field, isFocused: boolean) => {
     if (isFocused) setFocusedField(field);
     else setFocusedField((current) => (current === field ? null : current));
-  }
+  }, []);
   return [focusedField, trackFocus];
 }

@@ -1,5 +1,5 @@
 import { clsx } from 'clsx';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/shared/app-text';
@@ -27,14 +27,14 @@ export interface CompareSide extends ComparedAir {
   setLocation: (location: AirLocation | null) => void;
 }
 
-interface CompareSideCardProps {
-  side: CompareSide;
+interface CompareSideCardProps extends CompareSide {
   focusChain: FocusChain;
   keyboardNote: string | undefined;
 }
 
-export function CompareSideCard({ side, focusChain, keyboardNote }: CompareSideCardProps): ReactNode {
-  const { letter, location, input } = side;
+/** Memoized, so that typing on one side does not re-render the other. */
+export const CompareSideCard = memo(function CompareSideCard(props: CompareSideCardProps): ReactNode {
+  const { letter, location, input, setLocation, focusChain, keyboardNote } = props;
   const locationLabel = location ? SHORT_LOCATION_LABELS[location] : 'Label';
   const sharedProps = { labelSuffix: letter, focusChain, keyboardNote };
   return (
@@ -44,7 +44,7 @@ export function CompareSideCard({ side, focusChain, keyboardNote }: CompareSideC
         sheetTitle={`Label for ${letter}`}
         options={LOCATION_OPTIONS}
         value={location}
-        onChange={side.setLocation}
+        onChange={setLocation}
       >
         <View
           className={clsx(
@@ -70,7 +70,7 @@ export function CompareSideCard({ side, focusChain, keyboardNote }: CompareSideC
       />
     </Card>
   );
-}
+});
 
 /** A side's validation message, on that side of the screen. */
 export function CompareSideMessage({ side }: { side: CompareSide }): ReactNode {

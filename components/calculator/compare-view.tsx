@@ -72,8 +72,14 @@ function CompareCards({ initialAir, altitudeFt, isSwapped }: CompareCardsProps):
   return (
     <>
       <FieldRow>
-        <CompareSideCard side={sideA} focusChain={focusChain} keyboardNote={sentence ?? undefined} />
-        <CompareSideCard side={sideB} focusChain={focusChain} keyboardNote={sentence ?? undefined} />
+        {[sideA, sideB].map((side) => (
+          <CompareSideCard
+            key={side.letter}
+            {...side}
+            focusChain={focusChain}
+            keyboardNote={side.input.isFocused && sentence ? sentence : undefined}
+          />
+        ))}
       </FieldRow>
       {/* The line is reserved, so that a message moves nothing. */}
       <View className="-my-2.5 min-h-5">

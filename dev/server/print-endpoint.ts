@@ -1,6 +1,6 @@
 /** `POST /print`: turns the preview's report HTML into a PDF with the installed Chromium. */
 import type { IncomingMessage, ServerResponse } from 'node:http';
-import { json } from 'node:stream/consumers';
+import { text as readText } from 'node:stream/consumers';
 
 import { chromium } from '@playwright/test';
 import { z } from 'zod';
@@ -11,10 +11,7 @@ const LOOPBACK_ADDRESSES = ['127.0.0.1', '::1', '::ffff:127.0.0.1'];
 const LOOPBACK_ORIGIN = /^http:\/\/(localhost|127\.0\.0\.1|\[::1\]):\d+$/;
 const POINTS_PER_INCH = 72;
 
-const requestSchema = z.object({
-  html: z.string(),
-  paper: z.object({ widthPt: z.number(), heightPt: z.number() }),
-});
+const paperSchema = z.object({ widthPt: z.number(), heightPt: z.number() });
 
 export function handlePrintRequest(
   request: IncomingMessage,
@@ -30,15 +27,15 @@ export function handlePrintRequest(
     response.writeHead(403).end('The preview makes PDFs only when it is opened at localhost.');
     return;
   }
-  json(request)
-    .then((body) => printHtml(requestSchema.parse(body)))
-    .then(
-      (pdf) => response.writeHead(200, { 'Content-Type': 'application/pdf' }).end(pdf),
-      (error: Error) => response.writeHead(500, { 'Content-Type': 'text/plain' }).end(error.message),
-    );
+  printRequest(request).then(
+    (pdf) => response.writeHead(200, { 'Content-Type': 'application/pdf' }).end(pdf),
+    (error: Error) => response.writeHead(500, { 'Content-Type': 'text/plain' }).end(error.message),
+  );
 }
 
-async function printHtml({ html, paper }: z.infer<typeof requestSchema>): Promise<Buffer> {
+async function printRequest(request: IncomingMessage): Promise<Buffer> {
+  const paper = paperSchema.parse(JSON.parse(String(request.headers['paper-size'])));
+  const html = await readText(request);
   const browser = await chromium.launch(getChromiumOptions());
   try {
     const page = await browser.newPage({ javaScriptEnabled: false, offline: true });
