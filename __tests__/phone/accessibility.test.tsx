@@ -59,6 +59,14 @@ test.each(Object.entries(SCREENS))(
   },
 );
 
+// A browser renders such text, and a phone reports an error.
+test.each(Object.entries(SCREENS))('%s has no text outside a Text element', async (_name, path) => {
+  await renderApp();
+  await pressControls(...path);
+  const viewChildren = findHostElements((_props, type) => type === 'View').flatMap((view) => view.children);
+  expect(viewChildren.filter((child) => typeof child === 'string')).toEqual([]);
+});
+
 describe('announcements', () => {
   test('the GPP is spoken once, in full, when typing pauses', async () => {
     const { screenReader } = await renderApp();

@@ -66,7 +66,6 @@ export function PointCard({ log, trend, showsTable, onEdit }: PointCardProps): R
           {point.label}
         </AppText>
         <View className="max-w-full flex-row flex-wrap items-center justify-end gap-x-2">
-          {' '}
           {point.archived ? (
             <Badge label={describeArchival(point)} tone="muted" icon={Archive} />
           ) : (
@@ -82,7 +81,7 @@ export function PointCard({ log, trend, showsTable, onEdit }: PointCardProps): R
               <IconButton label={`Edit goal, ${point.label}`} icon={Pencil} surface="card" onPress={onEdit} />
             </View>
           )}
-        </View>{' '}
+        </View>
       </View>
       <AppText variant="label" color="muted" className="-mt-1.5 pb-2">
         {compact([describeMaterial(point), trendText]).join('\n')}

@@ -3,6 +3,7 @@
 import { NO_VALUE } from '@/constants/labels';
 
 const MINUS_SIGN = '−';
+const GROUPED_FORMAT = new Intl.NumberFormat('en-US');
 
 /** Rounds half away from zero, as a reader would, and never returns −0. */
 export function roundNumber(value: number, decimals: number): number {
@@ -20,7 +21,7 @@ export function formatNumber(value: number | null, decimals: number): string {
 
 /** Thousands separators, no trailing zeros and a typographic minus: `−1,500`. */
 export function formatGroupedNumber(value: number): string {
-  return value.toLocaleString('en-US').replace('-', MINUS_SIGN);
+  return GROUPED_FORMAT.format(value).replace('-', MINUS_SIGN);
 }
 
 /** `+4.5`, `−18.6`, or an unsigned `0.0`. */
