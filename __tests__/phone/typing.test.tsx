@@ -1,5 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { TextInput } from 'react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
+import { Modal, TextInput } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { buildPsychrometricChart } from '@/domain/charts/psychrometric-chart';
@@ -43,6 +43,11 @@ describe('with the keyboard up', () => {
     fireEvent(getControl('Relative humidity, percent'), 'focus');
     expect(screen.getByRole('button', { name: 'Done' })).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Next' })).toBeNull();
+  });
+
+  test('a sheet, which covers the bar, offers Done itself', async () => {
+    await pressControls('Sea level');
+    expect(within(screen.UNSAFE_getByType(Modal)).getByRole('button', { name: 'Done' })).toBeOnTheScreen();
   });
 
   test('the GPP shows above the keyboard', async () => {

@@ -10,6 +10,7 @@ import { useAdapters } from '@/contexts/services';
 import { focusedFieldStore } from '@/hooks/use-field-focus';
 import { useLayout } from '@/hooks/use-layout';
 
+import { KeyboardControls } from './keyboard-bar';
 import { lastPressedStore } from './touchable';
 
 const SLIDE_DISTANCE = 48;
@@ -68,6 +69,7 @@ export function SheetModal({ onClose, children }: { onClose: () => void; childre
             style={{ paddingBottom: isWide || isKeyboardVisible ? 0 : bottom }}
           >
             {children}
+            {isKeyboardVisible && !isWide && <KeyboardControls />}
           </View>
         </Animated.View>
       </KeyboardAvoidingView>

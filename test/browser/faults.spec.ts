@@ -77,11 +77,17 @@ for (const intervalMs of [0, 150]) {
   test.describe(`a double tap ${intervalMs} ms apart`, () => {
     async function doubleTap(app, label) {
       await app.getButton(label).hover();
-      await app.page.mouse.down();
-      await app.page.mouse.up();
-      await app.page.waitForTimeout(intervalMs);
-      await app.page.mouse.down();
-      await app.page.mouse.up();
+      // Timed inside the page, because a busy machine stretches the interval between automation commands.
+      await app.getButton(label).evaluate(async (button, delayMs) => {
+        const { x, y, width, height } = button.getBoundingClientRect();
+        const tapPosition = () =>
+          document
+            .elementFromPoint(x + width / 2, y + height / 2)
+            .dispatchEvent(new MouseEvent('click', { bubbles: true }));
+        tapPosition();
+        await new Promise((resolve) => setTimeout(resolve, delayMs));
+        tapPosition();
+      }, intervalMs);
     }
 
     test('on Add visit adds one visit', async ({ app }) => {
