@@ -1,7 +1,7 @@
 /** Creating, editing and deleting jobs. */
 import { createTimestamp } from '@/domain/dates';
 import type { JobFields } from '@/domain/input/form-schemas';
-import { getAirCondition } from '@/domain/log/air';
+import { computeGpp } from '@/domain/log/air';
 import type { AirReading, Job } from '@/types/records';
 
 import type { Services } from './container';
@@ -52,7 +52,7 @@ async function deleteUnreferencedFiles(services: Services): Promise<void> {
 
 function planGppUpdates(readings: AirReading[], altitudeFt: number): Change[] {
   return readings.flatMap((reading): Change[] => {
-    const computedGpp = getAirCondition(reading, altitudeFt)?.gpp ?? null;
+    const computedGpp = computeGpp(reading, altitudeFt);
     if (computedGpp === reading.computedGpp) return [];
     return [{ type: 'update', table: 'airReadings', id: reading.id, values: { computedGpp } }];
   });

@@ -1,6 +1,6 @@
 /** Writes of the values typed during a visit. Each rejects if its row is gone, so "Saved" is never false. */
 import type { EquipmentValues, MoistureValues, VisitDetailValues } from '@/domain/input/row-rules';
-import { type AirValues, getAirCondition } from '@/domain/log/air';
+import { type AirValues, computeGpp } from '@/domain/log/air';
 
 import { requireRow } from './changes';
 import type { Services } from './container';
@@ -13,7 +13,7 @@ export function saveAirReading(
 ): Promise<void> {
   return services.jobStore.changeJob(jobId, (records) => {
     requireRow(records.airReadings, id, 'reading');
-    const computedGpp = getAirCondition(values, records.job.altitudeFt)?.gpp ?? null;
+    const computedGpp = computeGpp(values, records.job.altitudeFt);
     return [{ type: 'update', table: 'airReadings', id, values: { ...values, computedGpp } }];
   });
 }

@@ -1,7 +1,7 @@
 import { type ReactNode, useEffect, useState } from 'react';
 
 import { useServices } from '@/contexts/services';
-import { buildJobLog, type JobLog } from '@/domain/log/job-log';
+import { getJobLog, type JobLog } from '@/domain/log/job-log';
 import { useFailureToast } from '@/hooks/use-failure-toast';
 import { recoverCapturedPhoto } from '@/services/photo-capture';
 import type { NewPhoto } from '@/services/photos';
@@ -17,7 +17,7 @@ export function PhotoRecovery(): ReactNode {
   useEffect(() => {
     async function recoverPhoto(): Promise<void> {
       const photo = await recoverCapturedPhoto(services);
-      if (photo) setRecovered({ photo, log: buildJobLog(await services.jobStore.loadJob(photo.jobId)) });
+      if (photo) setRecovered({ photo, log: getJobLog(await services.jobStore.loadJob(photo.jobId)) });
     }
     recoverPhoto().catch((error: unknown) => showFailure('Photo not recovered', error));
   }, [services, showFailure]);

@@ -15,8 +15,7 @@ import { Button } from '@/components/shared/button';
 import { Card } from '@/components/shared/card';
 import { IconButton } from '@/components/shared/icon-button';
 import { useServices } from '@/contexts/services';
-import { describeArchival, describeMaterial } from '@/domain/log/descriptions';
-import { formatMeterValue } from '@/domain/units/numbers';
+import { describeArchival, describeGoal, describeMaterial } from '@/domain/log/descriptions';
 import { useAction } from '@/hooks/use-action';
 import { movePoint } from '@/services/points';
 import type { StackNavigation } from '@/types/navigation';
@@ -95,7 +94,7 @@ export function PointListCard({ job, points, onAdd, onEdit }: PointListCardProps
             <AppText
               variant="detail"
               color="muted"
-            >{`${describeMaterial(point)} · Goal ${formatMeterValue(point.goalValue)}`}</AppText>
+            >{`${describeMaterial(point)} · ${describeGoal(point.goalValue)}`}</AppText>
             {point.archived && (
               <AppText variant="badge" color="muted">
                 {describeArchival(point)}

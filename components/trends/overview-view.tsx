@@ -4,12 +4,11 @@ import { type ReactNode, useMemo } from 'react';
 import { Card } from '@/components/shared/card';
 import { createCardRows } from '@/components/shared/card-rows';
 import { ElementList } from '@/components/shared/element-list';
-import { describeStandings, getRoomLabel } from '@/domain/log/descriptions';
+import { describeGoal, describeStandings, getRoomLabel } from '@/domain/log/descriptions';
 import { countPointStandings } from '@/domain/log/goals';
 import type { JobLog } from '@/domain/log/job-log';
 import { listReadingCells } from '@/domain/trends/material-trend';
 import { listFacts } from '@/domain/trends/overview';
-import { formatMeterValue } from '@/domain/units/numbers';
 import { useLayout } from '@/hooks/use-layout';
 import type { Room } from '@/types/records';
 
@@ -37,7 +36,7 @@ function RoomGridCard({ log, room }: { log: JobLog; room: Room }): ReactNode {
   const rows = points.map((point) => ({
     key: point.id,
     label: point.label,
-    detail: compact([point.archived && 'Archived', `Goal ${formatMeterValue(point.goalValue)}`]).join(' · '),
+    detail: compact([point.archived && 'Archived', describeGoal(point.goalValue)]).join(' · '),
     cells: listReadingCells(log, point),
   }));
   return (

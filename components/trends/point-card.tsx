@@ -10,7 +10,7 @@ import { Card } from '@/components/shared/card';
 import { IconButton } from '@/components/shared/icon-button';
 import { STANDING_LABELS } from '@/constants/labels';
 import { createPointData } from '@/domain/charts/trend-chart';
-import { describeArchival, describeMaterial, describeVisit } from '@/domain/log/descriptions';
+import { describeArchival, describeGoal, describeMaterial, describeVisit } from '@/domain/log/descriptions';
 import { getStanding, listPointValues } from '@/domain/log/goals';
 import type { JobLog } from '@/domain/log/job-log';
 import {
@@ -38,7 +38,7 @@ interface PointCardProps {
 
 export function PointCard({ log, trend, showsTable, onEdit }: PointCardProps): ReactNode {
   const { point, status } = trend;
-  const goalText = `Goal ${formatMeterValue(point.goalValue)}`;
+  const goalText = describeGoal(point.goalValue);
   const changeText = describeLatestChange(status);
   const trendText = compact([
     changeText && upperFirst(changeText),

@@ -11,10 +11,9 @@ import { FieldMessage } from '@/components/shared/field-frame';
 import { NumberField } from '@/components/shared/number-field';
 import { Touchable } from '@/components/shared/touchable';
 import { STANDING_LABELS } from '@/constants/labels';
-import { describeMaterial } from '@/domain/log/descriptions';
+import { describeGoal, describeMaterial } from '@/domain/log/descriptions';
 import { getStanding } from '@/domain/log/goals';
 import { formatPreviousReading, type VisitPoint } from '@/domain/log/visit-layout';
-import { formatMeterValue } from '@/domain/units/numbers';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useLayout } from '@/hooks/use-layout';
 import { useRowEditor } from '@/hooks/use-row-editor';
@@ -35,10 +34,9 @@ export function MoistureRow({ point, reading }: VisitPoint): ReactNode {
   useAnnouncement(error ?? (standing === 'noReading' ? null : STANDING_LABELS[standing]));
 
   const materialText = compact([describeMaterial(point), point.archived && 'Archived']).join(' · ');
-  const goalText = compact([
-    `Goal ${formatMeterValue(point.goalValue)}`,
-    formatPreviousReading(log, visit, point.id),
-  ]).join(' · ');
+  const goalText = compact([describeGoal(point.goalValue), formatPreviousReading(log, visit, point.id)]).join(
+    ' · ',
+  );
   const isStacked = isLargeText || isNarrow;
   return (
     <CardSegment>

@@ -2,9 +2,8 @@ import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
 import { HeaderTabs } from '@/components/shared/header-tabs';
-import { SITE_LABEL } from '@/constants/labels';
 import { useServices } from '@/contexts/services';
-import { getRoomLabel } from '@/domain/log/descriptions';
+import { getSectionLabel } from '@/domain/log/descriptions';
 import { countFilledRows, type VisitLayout } from '@/domain/log/visit-layout';
 
 import { useOpenVisit, useUnsavedTabKeys } from './visit-context';
@@ -21,7 +20,7 @@ export function VisitTabs({ layout, selectedRoomId, onSelect }: VisitTabsProps):
   const { log } = useOpenVisit();
   const unsavedKeys = useUnsavedTabKeys();
   const tabs = (records ? countFilledRows(layout, records) : []).map(({ room, filledCount, rowCount }) => {
-    const tab = { key: room?.id ?? null, label: room ? getRoomLabel(log, room) : SITE_LABEL };
+    const tab = { key: room?.id ?? null, label: getSectionLabel(log, room) };
     if (unsavedKeys.includes(tab.key)) return { ...tab, suffix: '· Not saved', spokenSuffix: 'not saved' };
     const countText = `${filledCount}/${rowCount}`;
     return {

@@ -1,7 +1,7 @@
 /** Deterministic generator of made-up jobs whose readings decay like a drying building's. */
 
 import { createTimestamp } from '@/domain/dates';
-import { getAirCondition } from '@/domain/log/air';
+import { computeGpp } from '@/domain/log/air';
 import type {
   AirLocation,
   AirReading,
@@ -82,7 +82,7 @@ function generateAirReadings(
     rh: number,
   ): AirReading {
     const values = { dryBulbF: round(dryBulbF), inputKind: 'rh', inputValue: round(rh) } as const;
-    const computedGpp = getAirCondition(values, job.altitudeFt)?.gpp ?? null;
+    const computedGpp = computeGpp(values, job.altitudeFt);
     return {
       id: `${visit.id}-${location}-${roomId}`,
       visitId: visit.id,

@@ -1,6 +1,6 @@
 /** Stores a job given as plain records, in which optional fields and empty tables may be left out. */
 import { createTimestamp, getEpochMs } from '@/domain/dates';
-import { getAirCondition } from '@/domain/log/air';
+import { computeGpp } from '@/domain/log/air';
 import { planJobDelete } from '@/services/changes';
 import {
   type Change,
@@ -31,15 +31,15 @@ const ENDS_WITH_OFFSET = /[+-]\d\d:\d\d$/;
 export async function importJob(repository: Repository, imported: ImportedJob): Promise<JobRecords> {
   const records = normalizeJob(imported);
   const existing = await repository.readJobRecords(records.job.id);
+  await repository.applyChanges([...(existing ? planJobDelete(existing) : []), ...planJobInsert(records)]);
+  return records;
+}
+
+export function planJobInsert(records: JobRecords): Change[] {
   const childInserts = CHILD_TABLE_NAMES.map(
     (table) => ({ type: 'insert', table, rows: records[table] }) as Change,
   );
-  await repository.applyChanges([
-    ...(existing ? planJobDelete(existing) : []),
-    { type: 'insert', table: 'jobs', rows: [records.job] },
-    ...childInserts,
-  ]);
-  return records;
+  return [{ type: 'insert', table: 'jobs', rows: [records.job] }, ...childInserts];
 }
 
 /** Fills in optional and derived fields. Required fields are left to the database's constraints. */
@@ -71,7 +71,7 @@ function normalizeJob(imported: ImportedJob): JobRecords {
     })),
     airReadings: records.airReadings.map((reading) => ({
       ...reading,
-      computedGpp: getAirCondition(reading, records.job.altitudeFt)?.gpp ?? null,
+      computedGpp: computeGpp(reading, records.job.altitudeFt),
     })),
   };
 }

@@ -2,11 +2,12 @@
 import { scaleLinear } from 'd3-scale';
 import { clamp, compact, minBy, range } from 'es-toolkit';
 
+import { describeGoal } from '@/domain/log/descriptions';
 import { listPointValues } from '@/domain/log/goals';
 import type { JobLog } from '@/domain/log/job-log';
 import { estimateTextWidth } from '@/domain/text-width';
 import { type AirSeries, isPartialMean, listSeriesValues } from '@/domain/trends/air-trend';
-import { formatGroupedNumber, formatMeterValue } from '@/domain/units/numbers';
+import { formatGroupedNumber } from '@/domain/units/numbers';
 import type { MoisturePoint, Visit } from '@/types/records';
 
 import {
@@ -177,7 +178,7 @@ function buildGoalShapes(
   fontSize: number,
   markerPositions: Position[],
 ): Shape[] {
-  const text = `Goal ${formatMeterValue(goalValue)}`;
+  const text = describeGoal(goalValue);
   const textWidth = estimateTextWidth(text, fontSize, true);
   const baselines = [goalY + fontSize * 1.15, goalY - fontSize * 0.4].filter(
     (y) => y < plot.bottom && y > fontSize,

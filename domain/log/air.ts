@@ -12,6 +12,11 @@ export function getAirCondition(reading: AirValues | undefined, altitudeFt: numb
   return result.ok ? result.condition : null;
 }
 
+/** The value that an air reading caches in `computedGpp`. */
+export function computeGpp(reading: AirValues, altitudeFt: number): number | null {
+  return getAirCondition(reading, altitudeFt)?.gpp ?? null;
+}
+
 /** Affected minus outlet moisture in GPP or g/kg, signed, between the displayed values. */
 export function getGrainDepression(
   affected: Condition | null,

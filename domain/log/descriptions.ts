@@ -1,7 +1,7 @@
 /** Short descriptions of rooms and points, shared by screens and reports. */
-import { METER_MODE_LABELS, NO_VALUE } from '@/constants/labels';
+import { METER_MODE_LABELS, NO_VALUE, SITE_LABEL } from '@/constants/labels';
 import { countCalendarDays, formatDate, getEpochMs } from '@/domain/dates';
-import { formatCount, formatGroupedNumber, roundNumber } from '@/domain/units/numbers';
+import { formatCount, formatGroupedNumber, formatMeterValue, roundNumber } from '@/domain/units/numbers';
 import { convertToDisplay, formatEntry, UNITS } from '@/domain/units/units';
 import type { CalendarDate, MoisturePoint, Room, Timestamp, UnitSystem, Visit } from '@/types/records';
 
@@ -59,4 +59,14 @@ export function describeImplausibleDate(
 export function getRoomLabel(log: JobLog, room: Room): string {
   const isNameShared = log.rooms.some((other) => other.id !== room.id && other.name === room.name);
   return isNameShared ? `${room.name} (${getZoneName(log, room)})` : room.name;
+}
+
+/** The name of a visit's tab; a null `room` is the site. */
+export function getSectionLabel(log: JobLog, room: Room | null): string {
+  return room ? getRoomLabel(log, room) : SITE_LABEL;
+}
+
+/** `Goal 12`. */
+export function describeGoal(goalValue: number): string {
+  return `Goal ${formatMeterValue(goalValue)}`;
 }

@@ -1,7 +1,8 @@
 import { PDFDocument } from '@cantoo/pdf-lib';
 
+import { planJobInsert } from '@/dev/samples/import-job';
 import { openServices } from '@/services/container';
-import { type Change, CHILD_TABLE_NAMES, type Repository } from '@/services/ports/repository';
+import type { Repository } from '@/services/ports/repository';
 import type { JobRecords } from '@/types/records';
 
 import { InMemoryRepository } from './in-memory-repository';
@@ -49,10 +50,7 @@ export function createFakeAdapters(repository: Repository) {
 }
 
 export async function storeJob(repository: Repository, records: JobRecords) {
-  const childInserts = CHILD_TABLE_NAMES.map(
-    (table) => ({ type: 'insert', table, rows: records[table] }) as Change,
-  );
-  await repository.applyChanges([{ type: 'insert', table: 'jobs', rows: [records.job] }, ...childInserts]);
+  await repository.applyChanges(planJobInsert(records));
   for (const photo of records.photos)
     await repository.photoFiles.saveFile('file:///source.jpg', photo.fileUri);
 }
