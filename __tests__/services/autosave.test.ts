@@ -148,6 +148,13 @@ describe('when storage is full', () => {
     expect([getMoistureEditor().state.getState().values.value, getStatus()]).toEqual([15.5, 'failed']);
   });
 
+  test('a row stays "failed" when another of its fields is rejected, so Retry is still offered', async () => {
+    await typeSlowly(getAirEditor(0), 'dryBulbF', '75');
+    getAirEditor(0).commitEdit();
+    await typeSlowly(getAirEditor(0), 'inputValue', '450');
+    expect(getAirEditor(0).getStatus()).toBe('failed');
+  });
+
   test('the failure is reported once, not on every keystroke', () => {
     expect(reportFailure).toHaveBeenCalledTimes(1);
   });

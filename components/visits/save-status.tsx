@@ -7,8 +7,8 @@ import { AppText } from '@/components/shared/app-text';
 import { Button } from '@/components/shared/button';
 import { LeaveGuard } from '@/components/shared/leave-guard';
 import { Notice } from '@/components/shared/notice';
-import { SITE_LABEL } from '@/constants/labels';
 import { formatDate } from '@/domain/dates';
+import { getSectionLabel } from '@/domain/log/descriptions';
 import { useLayout } from '@/hooks/use-layout';
 import { isSaveProblem, type SaveStatus } from '@/services/autosave/autosaver';
 
@@ -50,8 +50,8 @@ export function UnsavedEntriesGuard(): ReactNode {
   const { log, editors } = useOpenVisit();
   const { autosaver } = editors;
   const status = useStore(autosaver.status);
-  const tabNames = useUnsavedTabKeys().map(
-    (key) => log.rooms.find((room) => room.id === key)?.name ?? SITE_LABEL,
+  const tabNames = useUnsavedTabKeys().map((key) =>
+    getSectionLabel(log, log.rooms.find((room) => room.id === key) ?? null),
   );
   const message = `The fields marked “Not saved” in ${tabNames.join(', ')} will go back to their last saved values.`;
 

@@ -60,9 +60,10 @@ export class RowEditor<Values extends object> implements AutosavedRow {
 
   getStatus(): SaveStatus {
     const { issues, hasWriteFailed } = this.state.getState();
+    const hasUnsavedValues = this.hasUnsavedValues();
+    if (hasWriteFailed && hasUnsavedValues) return 'failed';
     if (Object.keys(issues).length > 0) return 'rejected';
-    if (!this.hasUnsavedValues()) return 'saved';
-    return hasWriteFailed ? 'failed' : 'saving';
+    return hasUnsavedValues ? 'saving' : 'saved';
   }
 
   async saveValues(): Promise<void> {
